@@ -1,0 +1,8 @@
+module.exports = {
+    tabWidth: 4,
+    printWidth: 120,
+    singleQuote: true,
+    trailingComma: 'all',
+    arrowParens: 'avoid',
+    bracketSameLine: true,
+};
