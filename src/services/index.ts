@@ -1,0 +1,24 @@
+import type { Clock, Scheduler } from './time';
+import type { Crypto } from './crypto';
+import type { Http } from './http';
+import type { Logger } from './logger';
+import type { Network } from './network';
+import type { Permissions } from './permissions';
+import type { Shell } from './shell';
+import type { KeyValues, Sql } from './storage';
+import type { WebView } from './webView';
+
+/** Everything outside the app. Each entry point hands one set of these to `createApp`. */
+export interface Services {
+    clock: Clock;
+    crypto: Crypto;
+    http: Http;
+    keyValues: KeyValues;
+    logger: Logger;
+    network: Network;
+    permissions: Permissions;
+    scheduler: Scheduler;
+    shell: Shell;
+    sql: Sql;
+    webView: WebView;
+}

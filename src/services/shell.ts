@@ -1,0 +1,19 @@
+import type { Unsubscribe } from './subscription';
+
+/** What another app handed over. */
+export interface Handover {
+    kind: 'link' | 'text' | 'search';
+    text: string;
+}
+
+/** The app's dealings with the operating system around it. */
+export interface Shell {
+    onForegroundChange(listener: (inForeground: boolean) => void): Unsubscribe;
+    /** The newest listener is asked first. If none returns true, the app is left. */
+    onBack(listener: () => boolean): Unsubscribe;
+    /** Also delivers what arrived before the call, such as the link that started the app. */
+    onHandover(listener: (handover: Handover) => void): Unsubscribe;
+    openDefaultBrowserSettings(): Promise<void>;
+    /** A light haptic tick. */
+    tick(): void;
+}
