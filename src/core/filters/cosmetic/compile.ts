@@ -1,0 +1,50 @@
+import type { Work } from '../../work';
+import { type RuleTable, RuleTableBuilder } from '../ruleTable';
+import { bucketOf, NAME_BUCKETS } from './nameTable';
+import type { CosmeticRule } from './rule';
+
+/** The plain strings hold one entry a line. */
+export interface CosmeticSections {
+    /** A `NameTable`. */
+    genericNames: string;
+    /** The other selectors that apply everywhere. */
+    genericSelectors: string;
+    /** Rules that name no site to apply on, but are exceptions or leave some sites out. */
+    genericRules: string;
+    bySite: RuleTable;
+}
+
+/** Sorts a list's cosmetic rules into their sections. */
+export class CosmeticCompiler {
+    private readonly names: string[][] = Array.from({ length: NAME_BUCKETS }, () => []);
+    private readonly selectors: string[] = [];
+    private readonly rules: string[] = [];
+    private readonly bySite = new RuleTableBuilder();
+
+    /** For a `.class` or an `#id` that is hidden everywhere. */
+    addName(name: string): void {
+        this.names[bucketOf(name)].push(name);
+    }
+
+    add({ scope: { only, except }, isException, selector }: CosmeticRule): void {
+        const hosts = except.length > 0 ? only.concat(except.map(name => `~${name}`)) : only;
+        const text = hosts.join(',') + (isException ? '#@#' : '##') + selector;
+        if (only.length > 0) {
+            this.bySite.addUnderHosts(text, only, 0);
+        } else if (isException || except.length > 0) {
+            this.rules.push(text);
+        } else {
+            this.selectors.push(selector);
+        }
+    }
+
+    *build(): Work<CosmeticSections> {
+        const hasNames = this.names.some(bucket => bucket.length > 0);
+        return {
+            genericNames: hasNames ? this.names.map(bucket => ` ${bucket.join(' ')} `).join('\n') : '',
+            genericSelectors: this.selectors.join('\n'),
+            genericRules: this.rules.join('\n'),
+            bySite: yield* this.bySite.build(),
+        };
+    }
+}

@@ -1,0 +1,103 @@
+import type { Work } from '../../work';
+import type { Problem } from '../problems';
+import { type RuleTable, RuleTableBuilder } from '../ruleTable';
+import { parseOptions, type RuleOptions } from './options';
+import { isRegexPattern } from './pattern';
+import { inAscii, type NetworkRule, parseNetworkRule } from './rule';
+import { rarestToken } from './tokens';
+
+/** Each network rule is in one of these, the first that fits. The plain strings hold one entry a line. */
+export interface NetworkSections {
+    badfilters: string;
+    /** By the host that is requested. */
+    byHost: RuleTable;
+    /** By the hosts of the pages on which the rule applies. */
+    byPage: RuleTable;
+    byToken: RuleTable;
+    /** The keys of `byToken`, and those among them that have exceptions. */
+    tokens: string;
+    exceptionTokens: string;
+    unkeyed: string;
+}
+
+const WHOLE_HOST = /^\|\|([\w.-]*\w)(?:[\^/:]|$)/;
+const NOT_ASCII = /[^\0-~]/;
+const SCOPE_OPTION = /([$,](?:domain|from)=)[^,]*/i;
+
+/** Sorts a list's network rules into their sections. */
+export class NetworkCompiler {
+    private readonly byHost = new RuleTableBuilder();
+    private readonly byPage = new RuleTableBuilder();
+    private readonly byToken = new RuleTableBuilder();
+    private readonly tokenUses = new Map<string, number>();
+    private readonly exceptionTokens = new Set<string>();
+    private readonly unkeyed: string[] = [];
+    private readonly badfilters: string[] = [];
+    private readonly seenOptions = new Map<string, RuleOptions | Problem>();
+
+    /** For a line that is known to be `||host^`, as most are. */
+    addHostRule(line: string): void {
+        this.byHost.add(line, line.slice(2, -1), 2);
+    }
+
+    add(line: string): Problem | null {
+        const rule = parseNetworkRule(NOT_ASCII.test(line) ? inAscii(line) : line, this.readOptions);
+        if (typeof rule === 'string') {
+            return rule;
+        }
+        this.file(rule);
+        return null;
+    }
+
+    *build(): Work<NetworkSections> {
+        return {
+            badfilters: this.badfilters.join('\n'),
+            byHost: yield* this.byHost.build(),
+            byPage: yield* this.byPage.build(),
+            byToken: yield* this.byToken.build(),
+            tokens: Array.from(this.tokenUses.keys()).join('\n'),
+            exceptionTokens: Array.from(this.exceptionTokens).join('\n'),
+            unkeyed: this.unkeyed.join('\n'),
+        };
+    }
+
+    private readonly readOptions = (text: string): RuleOptions | Problem => {
+        let options = this.seenOptions.get(text);
+        if (!options) {
+            options = parseOptions(text);
+            this.seenOptions.set(text, options);
+        }
+        return options;
+    };
+
+    private file({ text, pattern, isException, options: { badfilter, scope } }: NetworkRule): void {
+        const patternStart = isException ? 2 : 0;
+        if (badfilter) {
+            this.badfilters.push(text);
+            return;
+        }
+        const host = WHOLE_HOST.exec(pattern)?.[1];
+        if (host && host[0] !== '.') {
+            this.byHost.add(text, host.toLowerCase(), patternStart + 2);
+            return;
+        }
+        if (scope && scope.only.length > 0) {
+            const hosts = scope.only.concat(scope.except.map(name => `~${name}`)).join('|');
+            const optionsStart = patternStart + pattern.length;
+            const options = text.slice(optionsStart).replace(SCOPE_OPTION, (_, name: string) => name + hosts);
+            const hostsStart = optionsStart + options.indexOf(`=${hosts}`) + 1;
+            this.byPage.addUnderHosts(text.slice(0, optionsStart) + options, scope.only, hostsStart);
+            return;
+        }
+        const key = isRegexPattern(pattern) ? null : rarestToken(pattern.toLowerCase(), this.tokenUses);
+        if (!key) {
+            this.unkeyed.push(text);
+            return;
+        }
+        this.byToken.add(text, key.token, patternStart + key.position);
+        this.tokenUses.set(key.token, (this.tokenUses.get(key.token) ?? 0) + 1);
+        if (isException) {
+            this.exceptionTokens.add(key.token);
+        }
+    }
+}

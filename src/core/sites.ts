@@ -1,0 +1,30 @@
+import * as v from 'valibot';
+
+const Choice = v.picklist(['ask', 'allow', 'block']);
+
+const SiteSettingsSchema = v.object({
+    camera: Choice,
+    microphone: Choice,
+    location: Choice,
+    protectedMedia: Choice,
+    popups: Choice,
+    adblock: v.boolean(),
+    desktop: v.boolean(),
+});
+
+/** Only what differs from the defaults is kept for an origin. */
+export const SiteOverridesSchema = v.partial(SiteSettingsSchema);
+
+export type SiteSettings = v.InferOutput<typeof SiteSettingsSchema>;
+export type SiteOverrides = Partial<SiteSettings>;
+export type OverridesByOrigin = Record<string, SiteOverrides | undefined>;
+
+export interface AllSiteOverrides {
+    saved: OverridesByOrigin;
+    /** Choices made in incognito tabs. They lie over the saved ones there, and end with the last such tab. */
+    incognito: OverridesByOrigin;
+}
+
+export function overridesFor(all: AllSiteOverrides, origin: string, incognito: boolean): SiteOverrides {
+    return { ...all.saved[origin], ...(incognito && all.incognito[origin]) };
+}
