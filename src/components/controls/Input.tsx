@@ -1,0 +1,45 @@
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+import { FONT_SIZE, TOUCH_SIZE } from '../../theme/tokens';
+import { CODE_FONT } from '../display/Text';
+
+export interface InputProps extends TextInputProps {
+    label: string;
+    /** Chooses the keyboard. Only `words` is corrected and capitalised. */
+    content?: 'words' | 'address' | 'code';
+    ref?: Ref<TextInput>;
+}
+
+/** A bare text input in the theme's colours. */
+export function Input({ label, content = 'words', style, ...rest }: InputProps): ReactElement {
+    const theme = useTheme();
+    const isWords = content === 'words';
+    return (
+        <TextInput
+            aria-label={label}
+            autoCapitalize={isWords ? 'sentences' : 'none'}
+            autoCorrect={isWords}
+            spellCheck={isWords}
+            keyboardType={content === 'address' ? 'url' : 'default'}
+            keyboardAppearance={theme.scheme}
+            placeholderTextColor={theme.muted}
+            cursorColor={theme.accent}
+            disableFullscreenUI
+            {...rest}
+            style={[styles.input, content === 'code' && styles.code, { color: theme.text }, style]}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    input: {
+        minWidth: 0,
+        minHeight: TOUCH_SIZE,
+        padding: 0,
+        fontSize: FONT_SIZE.body,
+        outlineStyle: 'solid',
+        outlineWidth: 0,
+    },
+    code: { fontFamily: CODE_FONT, fontSize: FONT_SIZE.small },
+});

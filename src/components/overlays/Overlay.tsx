@@ -1,0 +1,56 @@
+import { Portal, PortalProvider } from '@gorhom/portal';
+import { createContext, type ReactElement, type ReactNode, useEffect, useReducer } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSystemBack } from '../../context/DeviceContext';
+import { useProvided } from '../../context/useProvided';
+
+interface OverlayProps {
+    label: string;
+    onClose(): void;
+    children: ReactNode;
+}
+
+const CountContext = createContext<((change: number) => void) | null>(null);
+
+/** Draws overlays above its children. They stay in the app's own window, unlike a Modal, so the lock can cover them. */
+export function OverlayHost({ children }: Pick<OverlayProps, 'children'>): ReactElement {
+    const [open, count] = useReducer((sum: number, change: number) => sum + change, 0);
+    return (
+        <CountContext value={count}>
+            <PortalProvider>
+                <View style={styles.beneath} aria-hidden={open > 0} collapsable={false}>
+                    {children}
+                </View>
+            </PortalProvider>
+        </CountContext>
+    );
+}
+
+/** The base of sheets and dialogs. While it is mounted it takes Back, and a screen reader cannot leave it. */
+export function Overlay({ label, onClose, children }: OverlayProps): ReactElement {
+    const count = useProvided(CountContext);
+    useEffect(() => {
+        count(1);
+        return () => count(-1);
+    }, [count]);
+    useSystemBack(() => {
+        onClose();
+        return true;
+    });
+    return (
+        <Portal>
+            <View
+                role="dialog"
+                aria-modal
+                aria-label={label}
+                onAccessibilityEscape={onClose}
+                style={StyleSheet.absoluteFill}>
+                {children}
+            </View>
+        </Portal>
+    );
+}
+
+const styles = StyleSheet.create({
+    beneath: { flex: 1 },
+});

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../../context/ThemeContext';
+import { CONTENT_WIDTH, DURATION, PAGE_MARGIN, SPACE } from '../../theme/tokens';
+import { Button } from '../controls/Button';
+import { Text } from '../display/Text';
+import { Card } from '../layout/Card';
+
+interface ToastProps {
+    text: string;
+    action?: { label: string; onPress(): unknown };
+}
+
+const CLEAR_OF_TOOLBAR = 68;
+
+/** A passing message at the foot of the screen. */
+export function Toast({ text, action }: ToastProps): ReactElement {
+    const bottom = useSafeAreaInsets().bottom + CLEAR_OF_TOOLBAR;
+    return (
+        <Animated.View entering={FadeIn.duration(DURATION.change)} style={[styles.place, { bottom }]}>
+            <Card role="alert" aria-live="polite" style={[styles.toast, { backgroundColor: useTheme().raised }]}>
+                <Text style={styles.text}>{text}</Text>
+                {action && <Button kind="plain" {...action} />}
+            </Card>
+        </Animated.View>
+    );
+}
+
+const styles = StyleSheet.create({
+    place: { position: 'absolute', left: PAGE_MARGIN, right: PAGE_MARGIN, alignItems: 'center' },
+    toast: { width: '100%', maxWidth: CONTENT_WIDTH, flexDirection: 'row', alignItems: 'center' },
+    text: { flex: 1, paddingHorizontal: SPACE.medium, paddingVertical: 14 },
+});

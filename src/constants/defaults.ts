@@ -1,0 +1,36 @@
+import { NEW_TAB_URL } from '../core/address/url';
+import type { ListOffer } from '../core/filters/list';
+import type { Settings } from '../core/settings';
+import type { SiteSettings } from '../core/sites';
+import { LIST_CATALOGUE } from './listCatalogue';
+import { SEARCH_ENGINES } from './searchEngines';
+
+export interface Defaults {
+    settings: Settings;
+    lists: ListOffer[];
+}
+
+/** How a new install starts. */
+export const DEFAULTS: Defaults = {
+    settings: {
+        homePage: NEW_TAB_URL,
+        searchTemplate: SEARCH_ENGINES.DuckDuckGo,
+        theme: 'system',
+        accent: 'teal',
+        toolbar: ['back', 'forward', 'menu', 'home'],
+        menu: ['blocker', 'settings'],
+        blockingEnabled: true,
+    },
+    lists: LIST_CATALOGUE.filter(list => list.enabled),
+};
+
+/** Under `ask`, a pop-up that the user tapped for opens without a question. */
+export const SITE_DEFAULTS: SiteSettings = {
+    camera: 'ask',
+    microphone: 'ask',
+    location: 'ask',
+    protectedMedia: 'ask',
+    popups: 'ask',
+    adblock: true,
+    desktop: false,
+};

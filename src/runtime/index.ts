@@ -1,0 +1,64 @@
+import type { Defaults } from '../constants/defaults';
+import type { Services } from '../services';
+import type { Storage } from '../storage';
+import { Blocker } from './blocker/blocker';
+import { serveCosmetics } from './blocker/cosmetics';
+import { FilterLists } from './blocker/lists';
+import { Reports } from './blocker/reports';
+import { createWeb, type Web } from './pages';
+import { Prompts } from './prompts';
+import { LiveSettings } from './settings';
+import { Sites } from './sites';
+
+/** What goes on whether or not a screen is mounted. */
+export interface Runtime {
+    /** Loads all that the first page depends on. No page may load before it has finished. */
+    start(): Promise<void>;
+    /** Begins what can wait until the first screen shows. */
+    catchUp(): Promise<void>;
+    blocker: Blocker;
+    lists: FilterLists;
+    prompts: Prompts;
+    reports: Reports;
+    settings: LiveSettings;
+    sites: Sites;
+    web: Web;
+}
+
+export function createRuntime(services: Services, storage: Storage, defaults: Defaults): Runtime {
+    const settings = new LiveSettings(storage.settings, services.clock, defaults.settings);
+    const sites = new Sites(storage.sites, services.clock);
+    const prompts = new Prompts();
+    const web = createWeb(services, sites, prompts);
+    settings.watch(() => web.setup.applyToAll());
+
+    const lists = new FilterLists(storage, services, defaults.lists);
+    const reports = new Reports(web.pages, services.scheduler);
+    const blocker = new Blocker(web, lists, reports, settings, sites);
+    serveCosmetics(web, blocker);
+    web.port.answer('request', request => {
+        const page = request.tabId === null ? undefined : web.pages.get(request.tabId);
+        if (request.tabId !== null && !page) {
+            return { action: 'block' };
+        }
+        return page && request.isMainFrame ? web.navigator.judgeDocument(page, request) : blocker.judge(request, page);
+    });
+
+    return {
+        async start() {
+            await Promise.all([storage.prepare(), web.port.open()]);
+            // A crash can leave an incognito profile on the disk.
+            await Promise.all([settings.load(), sites.load(), lists.load(), web.port.commands.wipeProfiles()]);
+        },
+        async catchUp() {
+            await lists.fetchMissing();
+        },
+        blocker,
+        lists,
+        prompts,
+        reports,
+        settings,
+        sites,
+        web,
+    };
+}

@@ -1,0 +1,176 @@
+import { createNanoEvents } from 'nanoevents';
+import { BLANK_URL, isWebUrl, withoutHash } from '../../core/address/url';
+import type { Tab } from '../../core/tabs/tab';
+import type { LoadError, NavigationRequest, RequestAnswer, ResourceRequest } from '../../services/webViewClient';
+import { type LivePage, newVisit } from './livePage';
+import type { LivePages } from './livePages';
+import type { WebViewPort } from './port';
+import type { PageSetup } from './setup';
+
+/** Why a tab shows one of our own pages in place of `url`. */
+export interface PageFailure {
+    url: string;
+    reason: LoadError | 'crashed';
+}
+
+export interface Navigation extends Omit<NavigationRequest, 'tabId' | 'isMainFrame'> {
+    page: LivePage;
+    /** Whether the app itself asked for it: the address bar, a bookmark, a link from another app. */
+    byApp: boolean;
+}
+
+export type Ruling =
+    { action: 'refuse' } | { action: 'redirect'; url: string } | { action: 'fail'; failure: PageFailure };
+
+/** Null lets a navigation go on. One navigation is put to a rule up to twice, as it passes the web view's hooks. */
+export type NavigationRule = (navigation: Navigation) => Ruling | null;
+
+interface Events {
+    /** The app has asked for a page. */
+    requested: (tabId: string, url: string) => void;
+    failed: (tabId: string, failure: PageFailure) => void;
+}
+
+type TabRef = Pick<Tab, 'id' | 'incognito'>;
+
+const FRAME_SCHEMES = /^(https?|about|blob|data):/i;
+
+function isShowable(url: string): boolean {
+    return isWebUrl(url) || url.startsWith('blob:') || withoutHash(url) === BLANK_URL;
+}
+
+/** Every top document passes through here, whether the app, a link or a redirect asks for it. */
+export class Navigator {
+    readonly events = createNanoEvents<Events>();
+    private readonly rules: NavigationRule[] = [];
+    private readonly firstSteps = new WeakMap<LivePage, () => Promise<void>>();
+
+    constructor(
+        private readonly port: WebViewPort,
+        private readonly pages: LivePages,
+        private readonly setup: PageSetup,
+    ) {
+        port.on('attached', ({ tabId }) => this.start(tabId));
+        port.on('failed', ({ tabId, url, error }) => this.events.emit('failed', tabId, { url, reason: error }));
+        port.on('download', ({ tabId }) => this.abandon(tabId));
+        port.on('rendererGone', ({ tabId }) => {
+            const url = pages.get(tabId)?.upcoming.url ?? BLANK_URL;
+            pages.release(tabId);
+            this.events.emit('failed', tabId, { url, reason: 'crashed' });
+        });
+        port.answer('navigation', request => this.judgeNavigation(request));
+    }
+
+    /** The first rule with a ruling decides. */
+    addRule(rule: NavigationRule): void {
+        this.rules.push(rule);
+    }
+
+    /** Loads an address in a tab, and gives the tab a web view first if it has none. */
+    async open(tab: TabRef, url: string): Promise<void> {
+        const page = this.pages.get(tab.id) ?? this.pages.add(tab.id, tab.incognito);
+        if (page.isAttached) {
+            await this.load(page, url);
+        } else {
+            this.firstSteps.set(page, () => this.load(page, url));
+        }
+    }
+
+    /** Gives a tab its web view back, with its history if `savedState` has any. */
+    wake(tab: TabRef, url: string, savedState: () => Promise<string | null>): void {
+        if (this.pages.get(tab.id)) {
+            return;
+        }
+        const page = this.pages.add(tab.id, tab.incognito);
+        page.pending = newVisit(url);
+        this.firstSteps.set(page, async () => {
+            const state = await savedState();
+            if (state === null || !(await this.port.commands.restoreState(tab.id, state))) {
+                await this.load(page, url);
+            }
+        });
+    }
+
+    async stop(tabId: string): Promise<void> {
+        await this.port.commands.stop(tabId);
+        await this.abandon(tabId);
+    }
+
+    /** On Android this is the only word of form posts, reloads and steps through history. */
+    async judgeDocument(page: LivePage, { url, method, hasGesture }: ResourceRequest): Promise<RequestAnswer> {
+        if (!this.admit({ page, url, method, hasGesture, isRedirect: false, byApp: false })) {
+            return { action: 'block' };
+        }
+        await this.setup.apply(page);
+        return { action: 'allow' };
+    }
+
+    private judgeNavigation(request: NavigationRequest): { allow: boolean } | Promise<{ allow: boolean }> {
+        const { tabId, isMainFrame, ...details } = request;
+        const page = this.pages.get(tabId);
+        if (!isMainFrame) {
+            return { allow: FRAME_SCHEMES.test(details.url) };
+        }
+        if (!page || !this.admit({ page, ...details, byApp: false })) {
+            return { allow: false };
+        }
+        const ready = this.setup.apply(page);
+        // Android runs no command until it has this answer. It holds the document again in the request hook.
+        return this.port.capabilities.blocking === 'requestHook'
+            ? { allow: true }
+            : ready.then(() => ({ allow: true }));
+    }
+
+    private async start(tabId: string): Promise<void> {
+        const page = this.pages.get(tabId);
+        if (!page) {
+            return;
+        }
+        if (page.isAttached) {
+            // The system has built the screen anew, and the page was lost with the old view.
+            this.pages.release(tabId);
+            await this.open({ id: tabId, incognito: page.incognito }, page.current.url);
+            return;
+        }
+        page.isAttached = true;
+        await this.setup.apply(page);
+        await this.firstSteps.get(page)?.();
+    }
+
+    private async load(page: LivePage, url: string): Promise<void> {
+        this.firstSteps.delete(page);
+        if (this.admit({ page, url, method: 'GET', hasGesture: true, isRedirect: false, byApp: true })) {
+            this.events.emit('requested', page.tabId, url);
+            await this.setup.apply(page);
+            await this.port.commands.load(page.tabId, url);
+        }
+    }
+
+    /** Carries out the rules' ruling. True if the navigation is to go on as it is. */
+    private admit(navigation: Navigation): boolean {
+        const { page, url } = navigation;
+        const ruling = this.rules.reduce<Ruling | null>((found, rule) => found ?? rule(navigation), null);
+        if (ruling?.action === 'redirect') {
+            void this.load(page, ruling.url);
+        } else if (ruling?.action === 'fail') {
+            this.events.emit('failed', page.tabId, ruling.failure);
+        }
+        if (ruling || !isShowable(url)) {
+            return false;
+        }
+        const staysInDocument = url.includes('#') && withoutHash(url) === withoutHash(page.current.url);
+        if (page.pending?.url !== url && !(staysInDocument && url !== page.current.url)) {
+            page.pending = newVisit(url);
+        }
+        return true;
+    }
+
+    /** The document that was asked for will not come, so the tab is set up for the one that stays. */
+    private async abandon(tabId: string): Promise<void> {
+        const page = this.pages.get(tabId);
+        if (page) {
+            page.pending = null;
+            await this.setup.apply(page);
+        }
+    }
+}

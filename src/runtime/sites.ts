@@ -1,0 +1,50 @@
+import { Mutex } from 'async-mutex';
+import { SITE_DEFAULTS } from '../constants/defaults';
+import { type AllSiteOverrides, overridesFor, type SiteOverrides, type SiteSettings } from '../core/sites';
+import type { Clock } from '../services/time';
+import type { SitesRepository } from '../storage/sites';
+import { Watched } from './watched';
+
+function withoutDefaults(overrides: SiteOverrides): SiteOverrides | undefined {
+    const kept = Object.entries(overrides).filter(([key, value]) => value !== SITE_DEFAULTS[key as keyof SiteSettings]);
+    return kept.length > 0 ? Object.fromEntries(kept) : undefined;
+}
+
+/** Each origin's own settings. They are all held in memory, because requests cannot wait for the disk. */
+export class Sites extends Watched<AllSiteOverrides> {
+    private readonly writing = new Mutex();
+
+    constructor(
+        private readonly repository: SitesRepository,
+        private readonly clock: Clock,
+    ) {
+        super({ saved: {}, incognito: {} });
+    }
+
+    async load(): Promise<void> {
+        const saved = await this.repository.load();
+        this.set({ ...this.value, saved });
+    }
+
+    of(origin: string, incognito: boolean): SiteSettings {
+        return { ...SITE_DEFAULTS, ...overridesFor(this.value, origin, incognito) };
+    }
+
+    async change(origin: string, incognito: boolean, changes: SiteOverrides): Promise<void> {
+        if (incognito) {
+            const overrides = { ...this.value.incognito[origin], ...changes };
+            this.set({ ...this.value, incognito: { ...this.value.incognito, [origin]: overrides } });
+            return;
+        }
+        await this.writing.runExclusive(async () => {
+            const { [origin]: before, ...others } = this.value.saved;
+            const overrides = withoutDefaults({ ...before, ...changes });
+            await this.repository.save(origin, overrides, this.clock.now());
+            this.set({ ...this.value, saved: overrides ? { ...others, [origin]: overrides } : others });
+        });
+    }
+
+    forgetIncognito(): void {
+        this.set({ ...this.value, incognito: {} });
+    }
+}

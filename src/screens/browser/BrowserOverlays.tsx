@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { overlay } from '../../store/overlay/slice';
+import { ReportSheet } from '../blocker/ReportSheet';
+import { MenuSheet } from './MenuSheet';
+
+/** Whichever sheet is open over the browser. */
+export function BrowserOverlays(): ReactElement | null {
+    const dispatch = useAppDispatch();
+    const open = useAppSelector(state => state.overlay);
+
+    function close(): void {
+        dispatch(overlay.actions.closed());
+    }
+
+    switch (open?.kind) {
+        case 'menu':
+            return <MenuSheet onClose={close} />;
+        case 'report':
+            return <ReportSheet onClose={close} />;
+        case undefined:
+            return null;
+    }
+}

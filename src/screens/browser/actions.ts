@@ -1,0 +1,49 @@
+import type { NavigationProp } from '@react-navigation/native';
+import type { IconName } from '../../constants/icons';
+import { overlay } from '../../store/overlay/slice';
+import { selectPage } from '../../store/pages/selectors';
+import { backStep, goForward, goHome } from '../../store/pages/thunks';
+import type { Dispatch, State } from '../../store/types';
+import type { Routes } from '../routes';
+
+interface ActionContext {
+    state: State;
+    dispatch: Dispatch;
+    navigation: Pick<NavigationProp<Routes>, 'navigate'>;
+}
+
+export interface BrowserAction {
+    icon: IconName;
+    isEnabled?(state: State): boolean;
+    run(context: ActionContext): unknown;
+}
+
+const REGISTRY = {
+    back: {
+        icon: 'back',
+        isEnabled: state => backStep(state) !== null,
+        run({ state, dispatch }) {
+            const step = backStep(state);
+            return step && dispatch(step);
+        },
+    },
+    forward: {
+        icon: 'forward',
+        isEnabled: state => selectPage(state).canGoForward,
+        run: ({ dispatch }) => dispatch(goForward()),
+    },
+    home: { icon: 'home', run: ({ dispatch }) => dispatch(goHome()) },
+    menu: { icon: 'menu', run: ({ dispatch }) => dispatch(overlay.actions.opened({ kind: 'menu' })) },
+    blocker: { icon: 'shield', run: ({ navigation }) => navigation.navigate('Blocker') },
+    settings: { icon: 'settings', run: ({ navigation }) => navigation.navigate('Settings') },
+} satisfies Record<string, BrowserAction>;
+
+export type ActionId = keyof typeof REGISTRY;
+
+/** Everything that the toolbar and the menu can hold. */
+export const ACTIONS: Record<ActionId, BrowserAction> = REGISTRY;
+
+/** Stored layouts can name actions of another version. */
+export function knownActions(ids: string[]): ActionId[] {
+    return ids.filter((id): id is ActionId => Object.keys(ACTIONS).includes(id));
+}

@@ -1,0 +1,25 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ComponentType, ReactElement } from 'react';
+import { useEnvironment } from '../../hooks/useEnvironment';
+import { useAppSelector } from '../../hooks/useStore';
+import type { Prompt, PromptKind } from '../../runtime/prompts';
+import { selectPrompt } from '../../store/pages/selectors';
+import { PermissionPrompt, SystemDeniedPrompt } from './PermissionPrompts';
+import type { PromptProps } from './promptProps';
+
+const DIALOGS: { [Kind in PromptKind]: () => ComponentType<PromptProps<Kind>> } = {
+    permission: () => PermissionPrompt,
+    systemDenied: () => SystemDeniedPrompt,
+};
+
+function Question<Kind extends PromptKind>({ prompt }: { prompt: Prompt<Kind> }): ReactElement {
+    const { prompts } = useEnvironment().runtime;
+    const Dialog: ComponentType<PromptProps<Kind>> = DIALOGS[prompt.kind]();
+    return <Dialog details={prompt.details} onAnswer={answer => prompts.answer(prompt, answer)} />;
+}
+
+/** The oldest question that the page in view has for the user. */
+export function PagePrompts(): ReactElement | null {
+    const prompt = useAppSelector(selectPrompt);
+    return useIsFocused() && prompt ? <Question key={prompt.id} prompt={prompt} /> : null;
+}

@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row, Rows, Screen, Section } from '../../components';
+import { BlockingStatus } from '../blocker/BlockingStatus';
+import { AppearanceSection } from './AppearanceSection';
+import { GeneralSection } from './GeneralSection';
+
+/** The way in to everything that can be set. */
+export function SettingsScreen(): ReactElement {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    return (
+        <Screen title={t('settings.title')} subtitle={t('settings.subtitle')}>
+            <BlockingStatus />
+            <Section title={t('settings.features')}>
+                <Rows>
+                    <Row
+                        icon="shield"
+                        title={t('blocker.title')}
+                        detail={t('blocker.subtitle')}
+                        onPress={() => navigation.navigate('Blocker')}
+                    />
+                </Rows>
+            </Section>
+            <GeneralSection />
+            <AppearanceSection />
+        </Screen>
+    );
+}

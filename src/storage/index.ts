@@ -1,0 +1,34 @@
+import type { Services } from '../services';
+import { FilterListsRepository } from './filterLists';
+import { migrate } from './migrations';
+import { SettingsRepository } from './settings';
+import { SitesRepository } from './sites';
+import { SnapshotsRepository } from './snapshots';
+import { TabsRepository } from './tabs';
+
+export interface Storage {
+    /** Has to finish before any repository is used. */
+    prepare(): Promise<void>;
+    filterLists: FilterListsRepository;
+    settings: SettingsRepository;
+    sites: SitesRepository;
+    snapshots: SnapshotsRepository;
+    tabs: TabsRepository;
+}
+
+export function createStorage({ sql, keyValues }: Pick<Services, 'sql' | 'keyValues'>): Storage {
+    const database = sql.open('winnow.db');
+    return {
+        async prepare() {
+            await database.query('PRAGMA foreign_keys = ON');
+            // What the user deletes is overwritten, and not merely marked as free.
+            await database.query('PRAGMA secure_delete = ON');
+            await migrate(database);
+        },
+        filterLists: new FilterListsRepository(database, keyValues),
+        settings: new SettingsRepository(database),
+        sites: new SitesRepository(database),
+        snapshots: new SnapshotsRepository(sql),
+        tabs: new TabsRepository(database, keyValues),
+    };
+}

@@ -1,0 +1,19 @@
+import type { Database, SqlStatement } from '../../services/storage';
+import { browser } from './001-browser';
+
+/** The database's `user_version` counts how many of these it has had. A released one never changes. */
+const MIGRATIONS: string[][] = [browser];
+
+export class NewerDatabaseError extends Error {}
+
+export async function migrate(database: Database): Promise<void> {
+    const [{ user_version: stored }] = await database.query('PRAGMA user_version');
+    const applied = Number(stored);
+    if (applied > MIGRATIONS.length) {
+        throw new NewerDatabaseError();
+    }
+    if (applied < MIGRATIONS.length) {
+        const statements = [...MIGRATIONS.slice(applied).flat(), `PRAGMA user_version = ${MIGRATIONS.length}`];
+        await database.transact(statements.map((sql): SqlStatement => [sql]));
+    }
+}

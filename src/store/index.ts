@@ -1,0 +1,35 @@
+import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
+import { wireBlocker } from './blocker/wiring';
+import { reportFailure } from './notice/thunks';
+import { wirePages } from './pages/wiring';
+import { reducer } from './reducer';
+import { wireSettings } from './settings/wiring';
+import { wireTabs } from './tabs/wiring';
+import type { Dispatch, Environment, State, Wiring } from './types';
+
+export type AppStore = Store<State> & { dispatch: Dispatch };
+
+export function createStore(environment: Environment): AppStore {
+    const listeners = createListenerMiddleware<State, Dispatch>({
+        onError: error => store.dispatch(reportFailure(error)),
+    });
+    const store: AppStore = configureStore({
+        reducer,
+        devTools: false,
+        middleware: defaults =>
+            // The two checks walk the whole state on each action, and page requests would wait for them.
+            defaults({
+                thunk: { extraArgument: environment },
+                immutableCheck: false,
+                serializableCheck: false,
+            }).prepend(listeners.middleware),
+    });
+
+    const { dispatch, getState } = store;
+    const wiring: Wiring = { ...environment, dispatch, getState, listen: listeners.startListening };
+    wireBlocker(wiring);
+    wirePages(wiring);
+    wireSettings(wiring);
+    wireTabs(wiring);
+    return store;
+}

@@ -1,0 +1,23 @@
+import type { Thunk } from '../types';
+import { notice } from './slice';
+
+export function reportFailure(error: unknown): Thunk {
+    return (dispatch, _, { services, t }) => {
+        services.logger.error('An action failed', error);
+        const isDiskFull = /disk is full|ENOSPC/.test(String(error));
+        dispatch(notice.actions.shown({ text: t(isDiskFull ? 'common.diskFull' : 'common.failed') }));
+    };
+}
+
+/** Runs what the user asked for, and tells them if it failed. Gives whether it worked. */
+export function attempt(action: Thunk<unknown>): Thunk<Promise<boolean>> {
+    return async dispatch => {
+        try {
+            await dispatch(action);
+            return true;
+        } catch (error) {
+            dispatch(reportFailure(error));
+            return false;
+        }
+    };
+}

@@ -1,0 +1,71 @@
+import { destinationOf } from '../../core/address/input';
+import { BLANK_URL, NEW_TAB_URL } from '../../core/address/url';
+import { selectActiveTab, selectTab } from '../tabs/selectors';
+import { closeTabs, openTab } from '../tabs/thunks';
+import type { State, Thunk } from '../types';
+import { selectPage, selectShownUrl } from './selectors';
+import { pages } from './slice';
+
+/** Loads an address in the active tab. */
+export function openUrl(url: string): Thunk<Promise<void>> {
+    return async (dispatch, getState, { runtime }) => {
+        const tab = selectActiveTab(getState());
+        if (!tab) {
+            dispatch(openTab({ url }));
+        } else if (url !== NEW_TAB_URL) {
+            await runtime.web.navigator.open(tab, url);
+        } else if (selectShownUrl(getState()) !== NEW_TAB_URL) {
+            await runtime.web.navigator.open(tab, BLANK_URL);
+        }
+    };
+}
+
+export function submitAddress(input: string): Thunk<Promise<void>> {
+    return async (dispatch, getState) => {
+        if (input.trim() !== '') {
+            await dispatch(openUrl(destinationOf(input, getState().settings.searchTemplate)));
+        }
+    };
+}
+
+export function goHome(): Thunk<Promise<void>> {
+    return (dispatch, getState) => dispatch(openUrl(getState().settings.homePage));
+}
+
+export function reload(): Thunk<Promise<void>> {
+    return async (dispatch, getState, { runtime }) => {
+        const { failure } = selectPage(getState());
+        const tabId = getState().tabs.activeId;
+        await (failure ? dispatch(openUrl(failure.url)) : tabId && runtime.web.port.commands.reload(tabId));
+    };
+}
+
+export function stopLoading(): Thunk<Promise<void>> {
+    return async (_, getState, { runtime }) => {
+        const tabId = getState().tabs.activeId;
+        await (tabId && runtime.web.navigator.stop(tabId));
+    };
+}
+
+export function goForward(): Thunk<Promise<void>> {
+    return async (_, getState, { runtime }) => {
+        const tabId = getState().tabs.activeId;
+        await (tabId && runtime.web.port.commands.goForward(tabId));
+    };
+}
+
+/** What Back does now: uncover the page under an error, step through history, or return to the opener. */
+export function backStep(state: State): Thunk<unknown> | null {
+    const tab = selectActiveTab(state);
+    const { failure, canGoBack } = selectPage(state);
+    if (!tab) {
+        return null;
+    }
+    if (failure && failure.url !== tab.url && failure.reason !== 'crashed') {
+        return dispatch => dispatch(pages.actions.changed({ tabId: tab.id, failure: null }));
+    }
+    if (canGoBack) {
+        return (_dispatch, _getState, { runtime }) => runtime.web.port.commands.goBack(tab.id);
+    }
+    return selectTab(state, tab.openerId) ? closeTabs([tab.id]) : null;
+}

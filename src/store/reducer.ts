@@ -1,0 +1,21 @@
+import { combineReducers } from '@reduxjs/toolkit';
+import { filterLists } from './blocker/slice';
+import { launch } from './launch/slice';
+import { notice } from './notice/slice';
+import { overlay } from './overlay/slice';
+import { pages, prompts, views } from './pages/slice';
+import { settings, sites } from './settings/slice';
+import { tabs } from './tabs/slice';
+
+export const reducer = combineReducers({
+    filterLists: filterLists.reducer,
+    launch: launch.reducer,
+    notice: notice.reducer,
+    overlay: overlay.reducer,
+    pages: pages.reducer,
+    prompts: prompts.reducer,
+    settings: settings.reducer,
+    sites: sites.reducer,
+    tabs: tabs.reducer,
+    views: views.reducer,
+});
