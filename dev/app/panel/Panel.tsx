@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { ClockGroup } from './ClockGroup';
+import { DeviceGroup } from './DeviceGroup';
+import type { PanelProps } from './Group';
+import { SitesGroup } from './SitesGroup';
+import { SystemGroup } from './SystemGroup';
+
+/** The controls for what a phone would supply. */
+export function Panel(props: PanelProps): ReactElement {
+    return (
+        <aside className="panel" aria-label="Device panel">
+            <SitesGroup {...props} />
+            <DeviceGroup {...props} />
+            <ClockGroup {...props} />
+            <SystemGroup {...props} />
+        </aside>
+    );
+}

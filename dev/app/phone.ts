@@ -1,0 +1,63 @@
+import { createNanoEvents } from 'nanoevents';
+import { Watched } from '../../src/runtime/watched';
+import type { Connection } from '../../src/services/network';
+import type { SystemPermission } from '../../src/services/permissions';
+import type { Handover } from '../../src/services/shell';
+import type { Unsubscribe } from '../../src/services/subscription';
+
+export interface Conditions {
+    connection: Connection;
+    inForeground: boolean;
+    isRotated: boolean;
+    /** Whether the link to the host is up. */
+    isConnected: boolean;
+    bootedAt: number;
+    /** Time that was skipped, which moves both clocks. */
+    skippedMs: number;
+    /** How far the user has set the wall clock wrong. */
+    clockErrorMs: number;
+    deniedPermissions: SystemPermission[];
+    /** The last thing that the app asked the operating system to show. */
+    systemShows: string;
+}
+
+/** What a phone would supply from outside the app. The panel sets it, and the stand-ins pass it on. */
+export class Phone {
+    readonly events = createNanoEvents<{ handover: (handover: Handover) => void }>();
+    readonly backListeners = new Set<() => boolean>();
+    readonly conditions = new Watched<Conditions>({
+        connection: 'unmetered',
+        inForeground: true,
+        isRotated: false,
+        isConnected: true,
+        bootedAt: Date.now() - 60_000,
+        skippedMs: 0,
+        clockErrorMs: 0,
+        deniedPermissions: [],
+        systemShows: '',
+    });
+
+    constructor(
+        readonly number: number,
+        /** The capabilities that its web view lacks. */
+        readonly lacks: string[] = [],
+    ) {}
+
+    get now(): Conditions {
+        return this.conditions.value;
+    }
+
+    set(changes: Partial<Conditions>): void {
+        this.conditions.set({ ...this.now, ...changes });
+    }
+
+    watch<Key extends keyof Conditions>(key: Key, listener: (value: Conditions[Key]) => void): Unsubscribe {
+        return this.conditions.watch((now, before) => now[key] !== before[key] && listener(now[key]));
+    }
+
+    pressBack(): void {
+        if (![...this.backListeners].reverse().some(listener => listener())) {
+            this.set({ inForeground: false });
+        }
+    }
+}

@@ -1,0 +1,18 @@
+import type { Services } from '../../../src/services';
+import type { HostLink } from '../connectToHost';
+import type { Phone } from '../phone';
+import { createHostServices } from './hostServices';
+import { logger } from './logger';
+import { createPhoneServices } from './phoneServices';
+import { createWebView } from './webView';
+
+export function createStandIns(link: HostLink, phone: Phone): Services {
+    void link.host.network.setOnline(phone.now.connection !== 'offline');
+    phone.watch('connection', connection => link.host.network.setOnline(connection !== 'offline'));
+    return {
+        ...createHostServices(link.host),
+        ...createPhoneServices(phone),
+        logger,
+        webView: createWebView(link, phone.lacks),
+    };
+}

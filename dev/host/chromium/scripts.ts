@@ -1,0 +1,119 @@
+import { join } from 'node:path';
+import { setTimeout as delay } from 'node:timers/promises';
+import type { Protocol } from 'devtools-protocol';
+import { buildSync } from 'esbuild';
+import type { PageScript, World } from '../../../src/services/webView';
+import { BINDING, RECEIVER, type ShimMessage } from './shims/line';
+import type { Tab } from './tab';
+
+const ISOLATED_WORLD = 'winnow';
+/** Chromium holds a registration back while a document is on its way, so like Android's it can come late. */
+const REGISTRATION_WAIT_MS = 30;
+const ORIGIN_RULE = /^(https?):\/\/(\*\.)?([a-z\d_.-]+|\[[\da-f:]+\])(:\d+)?$/;
+
+const [PAGE_SHIM, ISOLATED_SHIM] = ['pageWorld.ts', 'isolatedWorld.ts'].map(name => {
+    const entryPoints = [join(__dirname, 'shims', name)];
+    return buildSync({ entryPoints, bundle: true, minify: true, write: false }).outputFiles[0].text;
+});
+
+/** Android's origin rules, as a condition that the frame itself tests. Like Android, it throws on any other form. */
+function originTest(rules: string[]): string {
+    const tests = rules.map(rule => {
+        const [, scheme, wildcard, host, port = ''] = ORIGIN_RULE.exec(rule) ?? [];
+        if (rule !== '*' && !host) {
+            throw new Error(`${rule} is not a valid origin rule`);
+        }
+        if (wildcard) {
+            return `(origin.startsWith("${scheme}://") && origin.endsWith(".${host}${port}"))`;
+        }
+        return rule === '*' ? 'true' : `origin === "${rule}"`;
+    });
+    return tests.join(' || ') || 'false';
+}
+
+/** A tab's document-start scripts, and the messages between its frames and the app. */
+export class Scripts {
+    private readonly registered = new Map<string, Promise<{ identifier: string } | null>>();
+    private readonly contexts = new Map<number, Protocol.Runtime.ExecutionContextDescription>();
+    private readonly unanswered = new Map<string, string>();
+    private lastMessage = 0;
+
+    constructor(private readonly tab: Tab) {
+        const { session } = tab;
+        session.on('Runtime.executionContextCreated', ({ context }) => this.contexts.set(context.id, context));
+        session.on('Runtime.executionContextDestroyed', ({ executionContextId }) =>
+            this.contexts.delete(executionContextId),
+        );
+        session.on('Runtime.executionContextsCleared', () => this.contexts.clear());
+        session.on('Runtime.bindingCalled', ({ executionContextId, payload }) => {
+            const context = this.contexts.get(executionContextId);
+            // A page can call the binding with anything.
+            return context && this.receive(context, payload).catch(() => null);
+        });
+        void session.offer('Runtime.addBinding', { name: BINDING });
+        void this.register(PAGE_SHIM, 'page');
+        void this.register(ISOLATED_SHIM, 'isolated');
+    }
+
+    async change(add: PageScript[], removeIds: string[]): Promise<void> {
+        const removed = removeIds.map(id => this.registered.get(id));
+        removeIds.forEach(id => this.registered.delete(id));
+        const adding = add.map(({ id, source, origins, world }) => {
+            const registration = this.register(`if (${originTest(origins)}) {${source}\n}`, world);
+            this.registered.set(id, registration);
+            return registration;
+        });
+        const removing = removed.map(async registration => {
+            const known = await registration;
+            return known && this.tab.session.offer('Page.removeScriptToEvaluateOnNewDocument', known);
+        });
+        await Promise.race([Promise.all([...adding, ...removing]), delay(REGISTRATION_WAIT_MS)]);
+    }
+
+    async reply(messageId: string, data: string): Promise<void> {
+        const uniqueContextId = this.unanswered.get(messageId);
+        this.unanswered.delete(messageId);
+        await (uniqueContextId && this.deliver(uniqueContextId, { kind: 'bridge', data }));
+    }
+
+    /** The page's own world in the newest frame of an origin. */
+    contextOf(origin: string): string | undefined {
+        return [...this.contexts.values()].findLast(context => context.origin === origin && !context.name)?.uniqueId;
+    }
+
+    private register(source: string, world: World): Promise<{ identifier: string } | null> {
+        const worldName = world === 'isolated' ? ISOLATED_WORLD : undefined;
+        return this.tab.session.offer('Page.addScriptToEvaluateOnNewDocument', { source, worldName });
+    }
+
+    private deliver(uniqueContextId: string, message: ShimMessage): Promise<unknown> {
+        return this.tab.session.offer('Runtime.evaluate', {
+            uniqueContextId,
+            expression: `${RECEIVER}(${JSON.stringify(message)})`,
+        });
+    }
+
+    private async receive(
+        { uniqueId, name, auxData }: Protocol.Runtime.ExecutionContextDescription,
+        payload: string,
+    ): Promise<void> {
+        const { tab } = this;
+        const message: ShimMessage = JSON.parse(payload);
+        const own = [...this.contexts.values()].findLast(
+            each => each.auxData.frameId === auxData.frameId && !each.name,
+        );
+        const origin = own?.origin.startsWith('http') ? own.origin : 'null';
+        const isMainFrame = auxData.frameId === tab.targetId;
+        const world = name === ISOLATED_WORLD ? 'isolated' : 'page';
+        if (message.kind === 'bridge') {
+            const messageId = `${tab.targetId}-${++this.lastMessage}`;
+            this.unanswered.set(messageId, uniqueId);
+            tab.notify('message', { messageId, origin, isMainFrame, world, data: String(message.data) });
+        } else if (message.kind === 'title' && world === 'isolated') {
+            tab.notify('titleChanged', { title: message.title });
+        } else if (message.kind === 'permission') {
+            const { allow } = await tab.ask('permission', { origin, permissions: message.permissions });
+            await this.deliver(uniqueId, { kind: 'permitted', id: message.id, allow });
+        }
+    }
+}

@@ -1,0 +1,15 @@
+import { openLine } from './line';
+import { installMessagePort } from './messagePort';
+
+const line = openLine();
+installMessagePort(line);
+
+if (window === top) {
+    let title = '';
+    new MutationObserver(() => {
+        if (document.title !== title) {
+            title = document.title;
+            line.send({ kind: 'title', title });
+        }
+    }).observe(document, { childList: true, subtree: true, characterData: true });
+}
