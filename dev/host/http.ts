@@ -77,7 +77,8 @@ class NodeExchange implements HttpExchange {
 
         const [response] = (await once(outgoing, 'response')) as [IncomingMessage];
         outgoing.on('error', error => response.destroy(error));
-        const isZipped = unzips && response.headers['content-encoding'] === 'gzip';
+        const hasBody = method !== 'HEAD' && response.statusCode !== 204 && response.statusCode !== 304;
+        const isZipped = unzips && hasBody && response.headers['content-encoding'] === 'gzip';
         this.chunks = (isZipped ? pipeline(response, createGunzip(), () => {}) : response)[Symbol.asyncIterator]();
         const joined = Object.entries(response.headersDistinct).map(([name, values]) => [
             name,

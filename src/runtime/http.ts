@@ -21,6 +21,12 @@ export class TooLargeError extends Error {}
 const REDIRECTS = [301, 302, 303, 307, 308];
 const HOP_LIMIT = 20;
 const SILENCE_LIMIT_MS = 30_000;
+/** Android's own would tell every server the phone's model. */
+const OWN_AGENT = 'Mozilla/5.0 (compatible; Winnow)';
+
+function namesAgent(headers: Record<string, string>): boolean {
+    return Object.keys(headers).some(name => name.toLowerCase() === 'user-agent');
+}
 
 function without(headers: Record<string, string>, names: RegExp): Record<string, string> {
     return Object.fromEntries(Object.entries(headers).filter(([name]) => !names.test(name)));
@@ -40,7 +46,11 @@ export async function fetchFollowing(http: Http, options: FetchOptions): Promise
     const { beforeHop, afterHop, signal, ...given } = options;
     let request: HttpRequest = { method: 'GET', headers: {}, timeout: SILENCE_LIMIT_MS, ...given };
     for (let hop = 0; hop <= HOP_LIMIT && isWebUrl(request.url); hop++) {
-        const headers = { ...request.headers, ...(await beforeHop?.(request.url)) };
+        const headers = {
+            ...(namesAgent(request.headers) ? {} : { 'User-Agent': OWN_AGENT }),
+            ...request.headers,
+            ...(await beforeHop?.(request.url)),
+        };
         if (signal?.aborted) {
             throw new Error('The request was cancelled');
         }

@@ -10,6 +10,8 @@ export interface WebViewCapabilities {
     isolatedWorlds: boolean;
     /** Whether page scripts run at all. Only a long-outdated Android web view lacks them. */
     pageScripts: boolean;
+    /** Whether a script is kept from the frames that it is not for. Where not, it has to guard itself. */
+    scriptsByOrigin: boolean;
     /** Whether one site's data can be cleared by itself. */
     siteDataClearing: boolean;
     /** The web view's own user agent, which gives it away as one. */
@@ -81,7 +83,7 @@ export interface WebViewCommands {
     cookieHeader(profile: Profile, url: string): Promise<string>;
     /** Stores one Set-Cookie header as if `url` had sent it. */
     storeCookie(profile: Profile, url: string, header: string): Promise<void>;
-    /** Clears the normal tabs' data. Android clears every kind along with `storage`. */
+    /** Clears the normal tabs' data. Every kind goes along with `storage`. */
     clearData(kinds: SiteDataKind[]): Promise<void>;
     /** Clears all that a registrable domain and its subdomains keep in normal tabs. */
     clearSiteData(site: string): Promise<void>;

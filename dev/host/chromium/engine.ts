@@ -92,6 +92,7 @@ export class Engine {
             profiles: true,
             isolatedWorlds: true,
             pageScripts: true,
+            scriptsByOrigin: true,
             siteDataClearing: true,
             userAgent: `Mozilla/5.0 (Linux; Android 10; K; wv) Version/4.0 ${product.replace('Headless', '')} Mobile`,
             systemVersion: '16',

@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 import type { Protocol } from 'devtools-protocol';
 import { buildSync } from 'esbuild';
+import { guardedByOrigin, isOriginRule } from '../../../src/core/originGuard';
 import type { PageScript, World } from '../../../src/services/webView';
 import { BINDING, RECEIVER, type ShimMessage } from './shims/line';
 import type { Tab } from './tab';
@@ -9,27 +10,11 @@ import type { Tab } from './tab';
 const ISOLATED_WORLD = 'winnow';
 /** Chromium holds a registration back while a document is on its way, so like Android's it can come late. */
 const REGISTRATION_WAIT_MS = 30;
-const ORIGIN_RULE = /^(https?):\/\/(\*\.)?([a-z\d_.-]+|\[[\da-f:]+\])(:\d+)?$/;
 
 const [PAGE_SHIM, ISOLATED_SHIM] = ['pageWorld.ts', 'isolatedWorld.ts'].map(name => {
     const entryPoints = [join(__dirname, 'shims', name)];
     return buildSync({ entryPoints, bundle: true, minify: true, write: false }).outputFiles[0].text;
 });
-
-/** Android's origin rules, as a condition that the frame itself tests. Like Android, it throws on any other form. */
-function originTest(rules: string[]): string {
-    const tests = rules.map(rule => {
-        const [, scheme, wildcard, host, port = ''] = ORIGIN_RULE.exec(rule) ?? [];
-        if (rule !== '*' && !host) {
-            throw new Error(`${rule} is not a valid origin rule`);
-        }
-        if (wildcard) {
-            return `(origin.startsWith("${scheme}://") && origin.endsWith(".${host}${port}"))`;
-        }
-        return rule === '*' ? 'true' : `origin === "${rule}"`;
-    });
-    return tests.join(' || ') || 'false';
-}
 
 /** A tab's document-start scripts, and the messages between its frames and the app. */
 export class Scripts {
@@ -59,7 +44,10 @@ export class Scripts {
         const removed = removeIds.map(id => this.registered.get(id));
         removeIds.forEach(id => this.registered.delete(id));
         const adding = add.map(({ id, source, origins, world }) => {
-            const registration = this.register(`if (${originTest(origins)}) {${source}\n}`, world);
+            if (!origins.every(isOriginRule)) {
+                throw new Error(`Android would refuse the origin rules of ${id}`);
+            }
+            const registration = this.register(guardedByOrigin(source, origins), world);
             this.registered.set(id, registration);
             return registration;
         });

@@ -32,7 +32,7 @@ class ListReader {
 
     read(lines: string[]): void {
         for (let i = 0; i < lines.length; i++) {
-            const line = lines[i];
+            const line = lines[i].trim();
             // Three in four lines are of these two shapes.
             if (line.length > LINE_LIMIT) {
                 this.count('tooLong', i);
@@ -43,7 +43,7 @@ class ListReader {
                 this.cosmetic.addName(line.slice(2));
                 this.ruleCount++;
             } else {
-                this.readOther(line.trim(), i);
+                this.readOther(line, i);
             }
         }
         this.linesRead += lines.length;

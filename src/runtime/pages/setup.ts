@@ -1,4 +1,5 @@
 import { browserUserAgent } from '../../core/address/userAgent';
+import { guardedByOrigin, isOriginRule } from '../../core/originGuard';
 import everyPage from '../../generated/everyPage';
 import type { PageScript, TabOptions } from '../../services/webView';
 import type { Sites } from '../sites';
@@ -67,7 +68,7 @@ export class PageSetup {
         const scriptIds = wanted.map(script => script.id);
         const added = wanted
             .filter(script => !before?.scriptIds.includes(script.id))
-            .map(script => ({ ...script, source: script.source() }));
+            .map(script => this.prepare(script));
         const removed = before?.scriptIds.filter(id => !scriptIds.includes(id)) ?? [];
         const options = this.optionsFor(page);
         const done = Promise.all([
@@ -77,6 +78,17 @@ export class PageSetup {
         ]).then(() => undefined);
         this.applied.set(page, { scriptIds, options: JSON.stringify(options), done: done.catch(() => undefined) });
         await done;
+    }
+
+    private prepare(script: WantedScript): PageScript {
+        // One host that Android's grammar cannot spell would otherwise cost the tab all of its scripts.
+        const origins = script.origins.filter(isOriginRule);
+        const source = script.source();
+        return {
+            ...script,
+            origins,
+            source: this.port.capabilities.scriptsByOrigin ? source : guardedByOrigin(source, origins),
+        };
     }
 
     private optionsFor(page: LivePage): TabOptions {

@@ -16,7 +16,11 @@ function followPages({ runtime, dispatch, getState }: Wiring): void {
         dispatch(tabs.actions.changed({ id, changes: { url: url === BLANK_URL ? NEW_TAB_URL : url, title: '' } }));
     });
     port.on('historyChanged', ({ tabId: id, url }) => {
-        return url !== BLANK_URL && dispatch(tabs.actions.changed({ id, changes: { url } }));
+        return (
+            url !== BLANK_URL &&
+            url === pages.get(id)?.current.url &&
+            dispatch(tabs.actions.changed({ id, changes: { url } }))
+        );
     });
     port.on('titleChanged', ({ tabId: id, title }) => {
         const isNewTab = selectTab(getState(), id)?.url === NEW_TAB_URL;

@@ -1,0 +1,26 @@
+import type { Services } from '../services';
+import { createHttp } from './http';
+import { logger } from './logger';
+import { createNetwork } from './network';
+import { permissions } from './permissions';
+import { shell } from './shell';
+import NativeCrypto from './specs/NativeWinnowCrypto';
+import { createKeyValues, sql } from './storage';
+import { clock, scheduler } from './time';
+import { webView } from './webView';
+
+export function createPhoneServices(): Services {
+    return {
+        clock,
+        crypto: NativeCrypto,
+        http: createHttp(),
+        keyValues: createKeyValues(),
+        logger,
+        network: createNetwork(),
+        permissions,
+        scheduler,
+        shell,
+        sql,
+        webView,
+    };
+}
