@@ -1,0 +1,53 @@
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { AppRegistry } from 'react-native';
+import './support/files';
+import { nativeSide } from './support/nativeSide';
+
+const PATIENCE = { timeout: 60_000 };
+const webView = nativeSide('WinnowWebView');
+const http = nativeSide('WinnowHttp');
+
+function signal(kind, body, questionId = '') {
+    return act(async () => webView.onSignal.mock.calls[0][0]({ kind, body, questionId }));
+}
+
+test('the phone’s own entry renders the app, opens a page and answers for its requests', async () => {
+    webView.capabilities.mockResolvedValue({
+        blocking: 'requestHook',
+        scriptsByOrigin: true,
+        userAgent: 'wv Chrome/150.1',
+    });
+    nativeSide('WinnowShell').takeHandovers.mockResolvedValue([]);
+    nativeSide('WinnowShell').sinceBoot.mockImplementation(() => performance.now());
+    const unread = new Set();
+    http.send.mockImplementation(async id => unread.add(id) && { status: 200, headers: {} });
+    http.readText.mockImplementation(async id => (unread.delete(id) ? '||ads.example^\n' : null));
+    const register = jest.spyOn(AppRegistry, 'registerComponent');
+
+    require('../index');
+    const Root = register.mock.calls[0][1]();
+    render(<Root />);
+
+    const address = await screen.findByLabelText('Search or type an address', {}, PATIENCE);
+    await screen.findByText(/rules? from [1-9]/, {}, PATIENCE);
+    expect(http.send.mock.calls[0][1].url).toBe('https://easylist.to/easylist/easylist.txt');
+    fireEvent.changeText(address, 'example.org');
+    fireEvent(address, 'submitEditing');
+
+    const view = await waitFor(() => screen.UNSAFE_getByType('RNCWebView'), PATIENCE);
+    const { tabId } = view.props;
+    expect(view.props).toMatchObject({ messagingEnabled: false, incognito: undefined, newSource: undefined });
+    await signal('attached', { tabId });
+    await waitFor(() => expect(webView.load).toHaveBeenCalledWith(tabId, 'https://example.org/'), PATIENCE);
+    expect(webView.configure.mock.calls[0][1]).toMatchObject({ filtering: true, thirdPartyCookies: false });
+
+    const request = { tabId, profile: null, isMainFrame: false, headers: { referer: 'https://example.org/' } };
+    await signal('committed', { tabId, url: 'https://example.org/' });
+    await signal('request', { ...request, url: 'https://ads.example/a.js' }, 'ad');
+    await signal('request', { ...request, url: 'https://example.org/a.js' }, 'own');
+    expect(webView.answer.mock.calls).toEqual([
+        ['ad', { action: 'block' }],
+        ['own', { action: 'allow' }],
+    ]);
+    expect(await screen.findByLabelText('1 requests blocked', {}, PATIENCE)).toBeOnTheScreen();
+}, 400_000);

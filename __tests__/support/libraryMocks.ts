@@ -1,0 +1,24 @@
+import { TurboModuleRegistry } from 'react-native';
+import { nativeSide } from './nativeSide';
+
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
+jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
+jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest'));
+
+// op-sqlite ships no mock, so its calls go to real SQLite.
+jest.mock('@op-engineering/op-sqlite', () => ({
+    open({ name }) {
+        const { Sqlite } = require('../../dev/host/sqlite');
+        const database = new Sqlite(require('./files').scratchFolder()).open(name);
+        return {
+            execute: async (...args) => ({ rows: await database.query(...args) }),
+            executeBatch: database.transact,
+        };
+    },
+}));
+
+const { getEnforcing } = TurboModuleRegistry;
+jest.spyOn(TurboModuleRegistry, 'getEnforcing').mockImplementation(name =>
+    /^(Winnow|RNCWebView)/.test(name) ? nativeSide(name) : getEnforcing(name),
+);

@@ -1,0 +1,27 @@
+import { colord, extend } from 'colord';
+import a11y from 'colord/plugins/a11y';
+import { ACCENTS } from '../src/core/settings';
+import { createTheme, tint } from '../src/theme/palette';
+
+extend([a11y]);
+
+function over(ground, veil) {
+    const [below, above] = [colord(ground).toRgb(), colord(veil).toRgb()];
+    return Object.fromEntries(['r', 'g', 'b'].map(part => [part, above[part] * above.a + below[part] * (1 - above.a)]));
+}
+
+test.each(['light', 'dark'].flatMap(scheme => ACCENTS.map(accent => [scheme, accent])))(
+    '%s with %s keeps all text at 4.5:1',
+    (scheme, accent) => {
+        const theme = createTheme(scheme, accent);
+        const tinted = ['accent', 'danger', 'warning', 'success'];
+        const pairs = [
+            ['onAccent', theme.accent],
+            ...['text', 'muted', ...tinted].flatMap(tone =>
+                [theme.page, theme.card, theme.raised].map(ground => [tone, ground]),
+            ),
+            ...tinted.map(tone => [tone, over(theme.card, tint(theme[tone]))]),
+        ];
+        expect(pairs.filter(([tone, ground]) => colord(theme[tone]).contrast(ground) < 4.5)).toEqual([]);
+    },
+);
