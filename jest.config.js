@@ -1,4 +1,4 @@
-const ES_MODULES_ONLY = ['css-what', 'nanoevents'];
+const ES_MODULES_ONLY = ['@exodus', 'css-what', 'nanoevents'];
 const NEED_BABEL = [
     ...ES_MODULES_ONLY,
     '[^/]*react-native',

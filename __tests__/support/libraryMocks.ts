@@ -5,6 +5,8 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest'));
+jest.mock('@react-native-clipboard/clipboard', () => require('@react-native-clipboard/clipboard/jest/clipboard-mock'));
+jest.mock('react-native-blob-util', () => ({ fs: { dirs: { CacheDir: '/cache', DocumentDir: '/documents' } } }));
 
 // op-sqlite ships no mock, so its calls go to real SQLite.
 jest.mock('@op-engineering/op-sqlite', () => ({
@@ -20,5 +22,5 @@ jest.mock('@op-engineering/op-sqlite', () => ({
 
 const { getEnforcing } = TurboModuleRegistry;
 jest.spyOn(TurboModuleRegistry, 'getEnforcing').mockImplementation(name =>
-    /^(Winnow|RNCWebView)/.test(name) ? nativeSide(name) : getEnforcing(name),
+    /^(Winnow|RNCWebView|RNDocumentPicker)/.test(name) ? nativeSide(name) : getEnforcing(name),
 );

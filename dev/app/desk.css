@@ -73,6 +73,7 @@ body {
 
     button,
     select,
+    textarea,
     input:not([type='checkbox']) {
         padding: 6px 10px;
         border: 1px solid #8886;
@@ -84,6 +85,11 @@ body {
     button {
         cursor: pointer;
     }
+}
+
+#desk:not([data-started]) .panel {
+    opacity: 0.5;
+    pointer-events: none;
 }
 
 /* In a window of a phone's own size, the window is the phone. */

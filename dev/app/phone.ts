@@ -16,6 +16,7 @@ export interface Conditions {
     skippedMs: number;
     /** How far the user has set the wall clock wrong. */
     clockErrorMs: number;
+    clipboard: string;
     deniedPermissions: SystemPermission[];
     /** The last thing that the app asked the operating system to show. */
     systemShows: string;
@@ -33,6 +34,7 @@ export class Phone {
         bootedAt: Date.now() - 60_000,
         skippedMs: 0,
         clockErrorMs: 0,
+        clipboard: '',
         deniedPermissions: [],
         systemShows: '',
     });

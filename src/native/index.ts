@@ -1,8 +1,10 @@
 import type { Services } from '../services';
+import { documents } from './documents';
 import { createHttp } from './http';
 import { logger } from './logger';
 import { createNetwork } from './network';
 import { permissions } from './permissions';
+import { sharing } from './sharing';
 import { shell } from './shell';
 import NativeCrypto from './specs/NativeWinnowCrypto';
 import { createKeyValues, sql } from './storage';
@@ -13,12 +15,14 @@ export function createPhoneServices(): Services {
     return {
         clock,
         crypto: NativeCrypto,
+        documents,
         http: createHttp(),
         keyValues: createKeyValues(),
         logger,
         network: createNetwork(),
         permissions,
         scheduler,
+        sharing,
         shell,
         sql,
         webView,

@@ -1,9 +1,11 @@
 import type { Clock, Scheduler } from './time';
 import type { Crypto } from './crypto';
+import type { Documents } from './documents';
 import type { Http } from './http';
 import type { Logger } from './logger';
 import type { Network } from './network';
 import type { Permissions } from './permissions';
+import type { Sharing } from './sharing';
 import type { Shell } from './shell';
 import type { KeyValues, Sql } from './storage';
 import type { WebView } from './webView';
@@ -12,12 +14,14 @@ import type { WebView } from './webView';
 export interface Services {
     clock: Clock;
     crypto: Crypto;
+    documents: Documents;
     http: Http;
     keyValues: KeyValues;
     logger: Logger;
     network: Network;
     permissions: Permissions;
     scheduler: Scheduler;
+    sharing: Sharing;
     shell: Shell;
     sql: Sql;
     webView: WebView;

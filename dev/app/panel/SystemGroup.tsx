@@ -7,7 +7,7 @@ const HANDOVERS = ['link', 'text', 'search'] as const;
 
 /** The operating system: what it permits, what other apps send, and what it was asked to show. */
 export function SystemGroup({ phone }: PanelProps): ReactElement {
-    const { deniedPermissions: denied, systemShows } = phone.now;
+    const { deniedPermissions: denied, systemShows, clipboard } = phone.now;
     const [text, setText] = useState('');
 
     function permit(name: SystemPermission, isGranted: boolean): void {
@@ -40,6 +40,14 @@ export function SystemGroup({ phone }: PanelProps): ReactElement {
                         Send {kind}
                     </button>
                 ))}
+                <textarea
+                    aria-label="Clipboard"
+                    placeholder="Clipboard"
+                    rows={1}
+                    cols={28}
+                    value={clipboard}
+                    onChange={event => phone.set({ clipboard: event.target.value })}
+                />
                 <p role="status">{systemShows && `The system shows: ${systemShows}`}</p>
             </Group>
         </>

@@ -1,6 +1,7 @@
 import type { Services } from '../../../src/services';
 import type { HostLink } from '../connectToHost';
 import type { Phone } from '../phone';
+import { documents } from './documents';
 import { createHostServices } from './hostServices';
 import { logger } from './logger';
 import { createPhoneServices } from './phoneServices';
@@ -12,6 +13,7 @@ export function createStandIns(link: HostLink, phone: Phone): Services {
     return {
         ...createHostServices(link.host),
         ...createPhoneServices(phone),
+        documents,
         logger,
         webView: createWebView(link, phone.lacks),
     };

@@ -42,7 +42,7 @@ function createScheduler(phone: Phone): Scheduler {
 /** The services that follow the panel's controls. */
 export function createPhoneServices(
     phone: Phone,
-): Pick<Services, 'clock' | 'network' | 'permissions' | 'scheduler' | 'shell'> {
+): Pick<Services, 'clock' | 'network' | 'permissions' | 'scheduler' | 'sharing' | 'shell'> {
     const show = async (systemShows: string): Promise<void> => phone.set({ systemShows });
     return {
         clock: {
@@ -58,6 +58,11 @@ export function createPhoneServices(
             openSettings: () => show('The app’s permissions'),
         },
         scheduler: createScheduler(phone),
+        sharing: {
+            copy: async clipboard => phone.set({ clipboard }),
+            paste: async () => phone.now.clipboard,
+            share: text => show(`The share sheet for ${text}`),
+        },
         shell: {
             onForegroundChange: listener => phone.watch('inForeground', listener),
             onBack(listener) {

@@ -8,15 +8,18 @@ interface RowsProps {
     children: ReactNode;
 }
 
+export function Hairline(): ReactElement {
+    return <View style={[styles.hairline, { backgroundColor: useTheme().border }]} />;
+}
+
 /** Rows in one card, split by inset hairlines. */
 export function Rows({ children }: RowsProps): ReactElement {
-    const { border } = useTheme();
     const rows = Children.toArray(children).filter(isValidElement);
     return (
         <Card>
             {rows.map((row, i) => (
                 <Fragment key={row.key}>
-                    {i > 0 && <View style={[styles.hairline, { backgroundColor: border }]} />}
+                    {i > 0 && <Hairline />}
                     {row}
                 </Fragment>
             ))}
