@@ -21,6 +21,10 @@ export async function bundleForHermes(entry: string, options: BuildOptions = {})
         ...options,
         entryPoints: [entry],
         inject: [join(__dirname, 'hermesGlobals.ts'), ...(options.inject ?? [])],
+        // Packages are resolved as Metro resolves them.
+        platform: 'neutral',
+        mainFields: ['react-native', 'browser', 'main'],
+        conditions: ['react-native'],
         bundle: true,
         write: false,
         format: 'iife',
