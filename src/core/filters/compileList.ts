@@ -5,6 +5,15 @@ import { NetworkCompiler } from './network/compile';
 import type { Problem, SkippedLine } from './problems';
 import type { Snapshot } from './snapshot';
 
+export type Platform = 'chromium' | 'webkit';
+
+export interface CompileOptions {
+    /** Whether the list may use the rules that can do harm: `trusted-*` scriptlets and `urlskip`. */
+    trusted: boolean;
+    /** Decides the list's `!#if` sections. */
+    platform: Platform;
+}
+
 export interface CompiledList {
     snapshot: Snapshot;
     /** From the list's `! Title:` line. */
@@ -13,6 +22,7 @@ export interface CompiledList {
     skipped: SkippedLine[];
 }
 
+const UNTRUSTED: CompileOptions = { trusted: false, platform: 'chromium' };
 const CHARACTERS_PER_STEP = 8192;
 /** The longest rule of the public lists, which names over a thousand sites, is well under this. */
 const LINE_LIMIT = 100_000;
@@ -29,6 +39,8 @@ class ListReader {
     title: string | null = null;
     ruleCount = 0;
     private linesRead = 0;
+
+    constructor(readonly options: CompileOptions) {}
 
     read(lines: string[]): void {
         for (let i = 0; i < lines.length; i++) {
@@ -73,8 +85,8 @@ class ListReader {
 }
 
 /** Compiles the text of a filter list. A line that is not understood in full is skipped, and reported. */
-export function* compileList(text: string): Work<CompiledList> {
-    const reader = new ListReader();
+export function* compileList(text: string, options: CompileOptions = UNTRUSTED): Work<CompiledList> {
+    const reader = new ListReader(options);
     const lineEnd = text.includes('\n') ? '\n' : '\r';
     for (let start = 0; start < text.length;) {
         const found = text.indexOf(lineEnd, start + CHARACTERS_PER_STEP);

@@ -11,8 +11,12 @@ export class FilterEngine {
     private readonly network: NetworkMatcher;
     private readonly cosmetic: CosmeticMatcher;
 
-    constructor(lists: ActiveList[]) {
-        this.network = new NetworkMatcher(lists);
+    /** `leftOut` holds rules that are not to apply, spelt as verdicts spell them. */
+    constructor(
+        readonly lists: ActiveList[],
+        readonly leftOut: ReadonlySet<string> = new Set(),
+    ) {
+        this.network = new NetworkMatcher(lists, leftOut);
         this.cosmetic = new CosmeticMatcher(lists);
     }
 

@@ -1,4 +1,5 @@
 import { originOf } from '../../core/address/url';
+import type { Platform } from '../../core/filters/compileList';
 import { FilterEngine } from '../../core/filters/engine';
 import { guessType } from '../../core/filters/guessType';
 import type { RequestAnswer, ResourceRequest } from '../../services/webViewClient';
@@ -13,10 +14,15 @@ import type { Reports } from './reports';
 const ALLOW: RequestAnswer = { action: 'allow' };
 const BLOCK: RequestAnswer = { action: 'block' };
 
+export function platformOf({ port }: Web): Platform {
+    return port.capabilities.blocking === 'ruleLists' ? 'webkit' : 'chromium';
+}
+
 /** Gives each sub-resource its verdict. Neither Redux nor React is on this path. */
 export class Blocker {
     /** Replaced whole when the lists change; the old one answers until then. */
     readonly engine = new Watched(new FilterEngine([]));
+    private readonly trialEngines = new WeakMap<LivePage, FilterEngine>();
 
     constructor(
         private readonly web: Web,
@@ -34,13 +40,28 @@ export class Blocker {
         return this.settings.value.blockingEnabled && this.sites.of(origin, incognito).adblock;
     }
 
+    /** The engine that answers for a tab, which is the shared one unless rules are left out there. */
+    engineFor(page: LivePage | undefined): FilterEngine {
+        return (page && this.trialEngines.get(page)) ?? this.engine.value;
+    }
+
+    /** Keeps some rules from applying in one tab. Resolves when the tab can be reloaded. No rules end the trial. */
+    async leaveOut(page: LivePage, rules: string[]): Promise<void> {
+        if (rules.length > 0) {
+            this.trialEngines.set(page, new FilterEngine(this.engine.value.lists, new Set(rules)));
+        } else {
+            this.trialEngines.delete(page);
+        }
+        await this.web.setup.apply(page);
+    }
+
     /** `page` is missing for a service worker's request, whose referrer is then all that names its site. */
     judge({ url, headers, profile }: ResourceRequest, page: LivePage | undefined): RequestAnswer {
         const { referer } = headers;
         const visit = page?.visitFrom(referer);
         const type = guessType(url, headers);
         const isOn = this.isOnFor(visit?.origin ?? originOf(referer ?? ''), profile !== null);
-        const verdict = isOn ? this.engine.value.match(url, frameUrlOf(visit, referer), type) : null;
+        const verdict = isOn ? this.engineFor(page).match(url, frameUrlOf(visit, referer), type) : null;
         if (page && visit && verdict?.blocked) {
             this.reports.record(page, visit, { url, type, verdict });
         } else if (page && visit && type === 'subdocument') {

@@ -42,7 +42,10 @@ export class NetworkMatcher {
     private lastFrameUrl = '';
     private lastPage: Page;
 
-    constructor(lists: ActiveList[]) {
+    constructor(
+        lists: ActiveList[],
+        private readonly leftOut: ReadonlySet<string>,
+    ) {
         this.lists = lists;
         for (const { source } of this.collect(list => linesOf(list.badfilters))) {
             this.disabled.add(identityOf(source));
@@ -133,7 +136,7 @@ export class NetworkMatcher {
         this.lists.forEach(({ id, snapshot }) =>
             find(snapshot).forEach(text => {
                 const rule = parseNetworkRule(text);
-                if (typeof rule === 'string') {
+                if (typeof rule === 'string' || this.leftOut.has(text)) {
                     return;
                 }
                 if (!this.disabledPatterns.has(rule.pattern || '*') || !this.disabled.has(identityOf(rule))) {

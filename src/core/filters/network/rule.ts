@@ -63,3 +63,7 @@ function optionsStart(body: string): number {
     }
     return body.search(/\$~?[\w-]+(?:[,=]|$)/);
 }
+
+export function splitOptions(text: string): string[] {
+    return text === '' ? [] : text.split(',');
+}
