@@ -13,6 +13,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Code from 'lucide-react-native/icons/code';
 import Cookie from 'lucide-react-native/icons/cookie';
 import Copy from 'lucide-react-native/icons/copy';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -28,6 +29,8 @@ import House from 'lucide-react-native/icons/house';
 import Image from 'lucide-react-native/icons/image';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Layers from 'lucide-react-native/icons/layers';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Link from 'lucide-react-native/icons/link';
 import List from 'lucide-react-native/icons/list';
 import Lock from 'lucide-react-native/icons/lock';
@@ -36,8 +39,10 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Menu from 'lucide-react-native/icons/menu';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Mic from 'lucide-react-native/icons/mic';
+import Minus from 'lucide-react-native/icons/minus';
 import Monitor from 'lucide-react-native/icons/monitor';
 import Palette from 'lucide-react-native/icons/palette';
+import PanelBottom from 'lucide-react-native/icons/panel-bottom';
 import Pause from 'lucide-react-native/icons/pause';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Play from 'lucide-react-native/icons/play';
@@ -54,6 +59,8 @@ import ShieldOff from 'lucide-react-native/icons/shield-off';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import Square from 'lucide-react-native/icons/square';
+import SquarePlus from 'lucide-react-native/icons/square-plus';
 import Star from 'lucide-react-native/icons/star';
 import TextSearch from 'lucide-react-native/icons/text-search';
 import Trash from 'lucide-react-native/icons/trash';
@@ -74,6 +81,7 @@ export const ICONS = {
     appearance: Palette,
     assistant: Sparkles,
     back: ChevronLeft,
+    backgroundTab: CopyPlus,
     battery: BatteryLow,
     block: Ban,
     bookmark: Bookmark,
@@ -97,6 +105,7 @@ export const ICONS = {
     folder: Folder,
     forward: ChevronRight,
     globe: Globe,
+    group: Layers,
     history: History,
     home: House,
     image: Image,
@@ -111,6 +120,7 @@ export const ICONS = {
     menu: Menu,
     microphone: Mic,
     more: Ellipsis,
+    newTab: SquarePlus,
     offline: WifiOff,
     pause: Pause,
     phone: Smartphone,
@@ -119,6 +129,7 @@ export const ICONS = {
     popup: AppWindow,
     reader: BookOpen,
     reload: RotateCw,
+    remove: Minus,
     repair: Wrench,
     scan: ScanLine,
     search: Search,
@@ -127,11 +138,14 @@ export const ICONS = {
     share: Share2,
     shield: ShieldCheck,
     shieldOff: ShieldOff,
+    shortcuts: LayoutGrid,
     sliders: SlidersHorizontal,
     speak: Volume2,
     split: Rows2,
     star: Star,
+    tabs: Square,
     test: FlaskConical,
+    toolbar: PanelBottom,
     unlocked: LockOpen,
     up: ChevronUp,
     update: RefreshCw,

@@ -8,6 +8,13 @@ export type Accent = (typeof ACCENTS)[number];
 
 export const SearchTemplate = v.pipe(v.string(), v.regex(/^https?:\/\/[^\s/?#%]+[/?#]\S*%s/i));
 
+export const SHORTCUT_LIMIT = 48;
+
+const ShortcutSchema = v.object({ title: v.string(), url: v.pipe(v.string(), v.regex(/^https?:\/\//)) });
+
+/** A tile of the new tab page. */
+export type Shortcut = v.InferOutput<typeof ShortcutSchema>;
+
 /** What each setting may hold. The first values are in constants/defaults.ts. */
 export const SettingsSchema = v.object({
     homePage: v.pipe(v.string(), v.regex(/^(https?:\/\/|about:(newtab|blank)$)/)),
@@ -16,6 +23,9 @@ export const SettingsSchema = v.object({
     accent: v.picklist(ACCENTS),
     toolbar: v.array(v.string()),
     menu: v.array(v.string()),
+    linkMenu: v.array(v.string()),
+    newTabSections: v.array(v.string()),
+    newTabTiles: v.pipe(v.array(ShortcutSchema), v.maxLength(SHORTCUT_LIMIT)),
     blockingEnabled: v.boolean(),
 });
 

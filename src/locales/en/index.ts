@@ -1,13 +1,17 @@
 import { blocker } from './blocker';
 import { browser } from './browser';
 import { common } from './common';
+import { customise } from './customise';
 import { permissions } from './permissions';
 import { settings } from './settings';
+import { tabs } from './tabs';
 
 export const en = {
     blocker,
     browser,
     common,
+    customise,
     permissions,
     settings,
+    tabs,
 };

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Icon, Sheet, Text, Touchable } from '../../components';
+import { knownIds } from '../../core/layout';
 import { useAppSelector } from '../../hooks/useStore';
 import { SPACE } from '../../theme/tokens';
-import { type ActionId, knownActions } from './actions';
+import { type ActionId, ACTIONS } from './actions';
 import { useAction } from './useAction';
 
 interface MenuSheetProps {
@@ -32,7 +33,7 @@ export function MenuSheet({ onClose }: MenuSheetProps): ReactElement {
     return (
         <Sheet label={t('browser.actions.menu')} onClose={onClose}>
             <View style={styles.grid}>
-                {knownActions(ids).map(id => (
+                {knownIds(ids, ACTIONS).map(id => (
                     <MenuItem key={id} id={id} />
                 ))}
             </View>

@@ -3,8 +3,9 @@ import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton } from '../../components';
 import { useTheme } from '../../context/ThemeContext';
+import { knownIds } from '../../core/layout';
 import { useAppSelector } from '../../hooks/useStore';
-import { type ActionId, knownActions } from './actions';
+import { type ActionId, ACTIONS } from './actions';
 import { useAction } from './useAction';
 
 function ToolbarButton({ id }: { id: ActionId }): ReactElement {
@@ -20,7 +21,7 @@ export function Toolbar(): ReactElement {
             role="toolbar"
             edges={['bottom']}
             style={[styles.bar, { backgroundColor: card, borderColor: border }]}>
-            {knownActions(ids).map(id => (
+            {knownIds(ids, ACTIONS).map(id => (
                 <ToolbarButton key={id} id={id} />
             ))}
         </SafeAreaView>

@@ -3,10 +3,12 @@ import type { IconName } from '../../constants/icons';
 import { overlay } from '../../store/overlay/slice';
 import { selectPage } from '../../store/pages/selectors';
 import { backStep, goForward, goHome } from '../../store/pages/thunks';
-import type { Dispatch, State } from '../../store/types';
+import { selectIsIncognito } from '../../store/tabs/selectors';
+import { openTab } from '../../store/tabs/thunks';
+import type { Dispatch, Environment, State } from '../../store/types';
 import type { Routes } from '../routes';
 
-interface ActionContext {
+export interface ActionContext extends Environment {
     state: State;
     dispatch: Dispatch;
     navigation: Pick<NavigationProp<Routes>, 'navigate'>;
@@ -15,6 +17,8 @@ interface ActionContext {
 export interface BrowserAction {
     icon: IconName;
     isEnabled?(state: State): boolean;
+    /** For an action that switches something on and off. */
+    isActive?(state: State): boolean;
     run(context: ActionContext): unknown;
 }
 
@@ -34,16 +38,16 @@ const REGISTRY = {
     },
     home: { icon: 'home', run: ({ dispatch }) => dispatch(goHome()) },
     menu: { icon: 'menu', run: ({ dispatch }) => dispatch(overlay.actions.opened({ kind: 'menu' })) },
+    newTab: {
+        icon: 'newTab',
+        run: ({ state, dispatch }) => dispatch(openTab({ incognito: selectIsIncognito(state) })),
+    },
+    incognito: { icon: 'incognito', run: ({ dispatch }) => dispatch(openTab({ incognito: true })) },
     blocker: { icon: 'shield', run: ({ navigation }) => navigation.navigate('Blocker') },
     settings: { icon: 'settings', run: ({ navigation }) => navigation.navigate('Settings') },
 } satisfies Record<string, BrowserAction>;
 
 export type ActionId = keyof typeof REGISTRY;
 
-/** Everything that the toolbar and the menu can hold. */
+/** Everything that the toolbar and the menu can hold. Each is labelled by `browser.actions`. */
 export const ACTIONS: Record<ActionId, BrowserAction> = REGISTRY;
-
-/** Stored layouts can name actions of another version. */
-export function knownActions(ids: string[]): ActionId[] {
-    return ids.filter((id): id is ActionId => Object.keys(ACTIONS).includes(id));
-}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../constants/icons';
 import { useAppSelector, useAttempt } from '../../hooks/useStore';
 import { overlay } from '../../store/overlay/slice';
-import { type ActionId, ACTIONS } from './actions';
+import { type ActionId, ACTIONS, type BrowserAction } from './actions';
 
 interface ActionControl {
     icon: IconName;
@@ -12,21 +12,24 @@ interface ActionControl {
     onPress(): void;
 }
 
-/** An action of the registry, as the props of a control. Pressing it closes the sheet that it is in. */
-export function useAction(id: ActionId): ActionControl {
-    const { t } = useTranslation();
+/** Closes the sheet that is open, then runs an action. */
+export function useRunAction(): (run: BrowserAction['run']) => void {
     const navigation = useNavigation();
     const attempt = useAttempt();
-    const { icon, isEnabled, run } = ACTIONS[id];
-    const disabled = useAppSelector(state => isEnabled?.(state) === false);
-
-    function onPress(): void {
-        void attempt((dispatch, getState) => {
+    return run => {
+        void attempt((dispatch, getState, environment) => {
             const state = getState();
             dispatch(overlay.actions.closed());
-            return run({ state, dispatch, navigation });
+            return run({ ...environment, state, dispatch, navigation });
         });
-    }
+    };
+}
 
-    return { icon, label: t(`browser.actions.${id}`), disabled, onPress };
+/** An action of the registry, as the props of a control. */
+export function useAction(id: ActionId): ActionControl {
+    const { t } = useTranslation();
+    const runAction = useRunAction();
+    const { icon, isEnabled, run } = ACTIONS[id];
+    const disabled = useAppSelector(state => isEnabled?.(state) === false);
+    return { icon, label: t(`browser.actions.${id}`), disabled, onPress: () => runAction(run) };
 }

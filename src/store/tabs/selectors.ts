@@ -11,3 +11,7 @@ export function selectTab(state: State, id: string | null): Tab | undefined {
 export function selectActiveTab(state: State): Tab | undefined {
     return selectTab(state, state.tabs.activeId);
 }
+
+export function selectIsIncognito(state: State): boolean {
+    return selectActiveTab(state)?.incognito ?? false;
+}

@@ -3,6 +3,7 @@ import { destinationOf, destinationOfShared } from '../../core/address/input';
 import { isWebUrl, NEW_TAB_URL } from '../../core/address/url';
 import type { Tab } from '../../core/tabs/tab';
 import type { Handover } from '../../services/shell';
+import { notice } from '../notice/slice';
 import { browserWanted } from '../overlay/slice';
 import type { Thunk } from '../types';
 import { selectActiveTab, selectTab, selectTabs } from './selectors';
@@ -15,15 +16,23 @@ export interface NewTab extends Partial<Omit<Tab, 'lastActive'>> {
 export function activateTab(id: string): Thunk {
     return (dispatch, getState, { runtime, storage, services }) => {
         const tab = selectTab(getState(), id);
-        if (tab && isWebUrl(tab.url)) {
+        if (!tab) {
+            return;
+        }
+        if (isWebUrl(tab.url)) {
             runtime.web.navigator.wake(tab, tab.url, () => storage.tabs.loadState(id));
         }
         dispatch(tabs.actions.activated({ id, at: services.clock.now() }));
     };
 }
 
-export function openTab({ inBackground, ...given }: NewTab = {}): Thunk<Tab> {
-    return (dispatch, _, { runtime, services }) => {
+/** Every tab starts here. Null if it was to be incognito, and this phone cannot keep one apart. */
+export function openTab({ inBackground, ...given }: NewTab = {}): Thunk<Tab | null> {
+    return (dispatch, _, { runtime, services, t }) => {
+        if (given.incognito && !runtime.web.port.capabilities.profiles) {
+            dispatch(notice.actions.shown({ text: t('tabs.incognito.unavailable') }));
+            return null;
+        }
         const blank = { url: NEW_TAB_URL, title: '', groupId: null, openerId: null, incognito: false };
         const tab = { id: uuid.v4(), ...blank, ...given, lastActive: services.clock.now() };
         dispatch(tabs.actions.added(tab));
@@ -35,6 +44,21 @@ export function openTab({ inBackground, ...given }: NewTab = {}): Thunk<Tab> {
             dispatch(activateTab(tab.id));
         }
         return tab;
+    };
+}
+
+export function openInBackground(given: NewTab): Thunk {
+    return (dispatch, _, { t }) => {
+        const tab = dispatch(openTab({ ...given, inBackground: true }));
+        if (tab) {
+            const run = (): void => {
+                dispatch(activateTab(tab.id));
+                dispatch(browserWanted());
+            };
+            dispatch(
+                notice.actions.shown({ text: t('tabs.openedInBackground'), action: { label: t('tabs.show'), run } }),
+            );
+        }
     };
 }
 
