@@ -12,7 +12,7 @@ runTool(async () => {
     const host = await startHost({
         port: Number(process.env.PORT ?? DEFAULT_PORT),
         dataFolder: resolve(process.env.WINNOW_DEV_DATA ?? '.dev-data'),
-        reach: { sitesPort: sites.port, loopbackOnly: false },
+        reach: { sitesPort: sites.port, tls: sites.tls, loopbackOnly: false },
         async serveApp(server) {
             const vite = await createServer({ ...viteConfig(), server: { middlewareMode: true, hmr: { server } } });
             return vite.middlewares;

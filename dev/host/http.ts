@@ -6,7 +6,7 @@ import { pipeline } from 'node:stream';
 import { StringDecoder } from 'node:string_decoder';
 import { createGunzip } from 'node:zlib';
 import type { Http, HttpExchange, HttpHead, HttpRequest } from '../../src/services/http';
-import { addressFor, type Reach } from './reach';
+import { addressFor, authorityFor, type Reach } from './reach';
 
 const WRITE_SPELL_MS = 250;
 
@@ -66,6 +66,7 @@ class NodeExchange implements HttpExchange {
         const unzips = !Object.keys(headers).some(name => name.toLowerCase() === 'accept-encoding');
         const outgoing = (target.protocol === 'https:' ? secureRequest : plainRequest)({
             ...addressFor(target, reach),
+            ca: authorityFor(target, reach),
             path: target.pathname + target.search,
             headers: { Host: target.host, ...(unzips && { 'Accept-Encoding': 'gzip' }), ...headers },
             method,

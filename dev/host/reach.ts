@@ -1,7 +1,15 @@
+/** The port that stands in for port 443 of every `*.localhost`, and the authority behind its certificates. */
+export interface SitesTls {
+    port: number;
+    ca: string;
+    spki: string;
+}
+
 /** Where a device's connections may go. */
 export interface Reach {
     /** The port that stands in for port 80 of every `*.localhost`. */
     sitesPort: number;
+    tls?: SitesTls;
     loopbackOnly: boolean;
 }
 
@@ -11,7 +19,7 @@ const LOOPBACK = '127.0.0.1';
 export function addressFor({ hostname, port, protocol }: URL, reach: Reach): { host: string; port: number } {
     const asked = Number(port) || (protocol === 'https:' ? 443 : 80);
     if (hostname.endsWith('.localhost')) {
-        return { host: LOOPBACK, port: asked === 80 ? reach.sitesPort : asked };
+        return { host: LOOPBACK, port: { 80: reach.sitesPort, 443: reach.tls?.port }[asked] ?? asked };
     }
     if (hostname === 'localhost' || hostname === LOOPBACK) {
         return { host: LOOPBACK, port: asked };
@@ -22,11 +30,21 @@ export function addressFor({ hostname, port, protocol }: URL, reach: Reach): { h
     return { host: hostname.replace(/^\[|\]$/g, ''), port: asked };
 }
 
-/** The same, as Chromium's flags. */
-export function chromiumReachFlags({ sitesPort, loopbackOnly }: Reach): string[] {
-    const rules = [`MAP *.localhost:80 ${LOOPBACK}:${sitesPort}`, `MAP *.localhost ${LOOPBACK}`];
+/** The authority to trust for a URL, in place of the system's. */
+export function authorityFor({ hostname }: URL, reach: Reach): string | undefined {
+    return hostname.endsWith('.localhost') ? reach.tls?.ca : undefined;
+}
+
+/** Both of these, as Chromium's flags. */
+export function chromiumReachFlags({ sitesPort, tls, loopbackOnly }: Reach): string[] {
+    const rules = [
+        `MAP *.localhost:80 ${LOOPBACK}:${sitesPort}`,
+        `MAP *.localhost:443 ${LOOPBACK}:${tls?.port ?? 443}`,
+        `MAP *.localhost ${LOOPBACK}`,
+    ];
+    const trust = tls ? [`--ignore-certificate-errors-spki-list=${tls.spki}`] : [];
     const fence = ['MAP * ~NOTFOUND', 'EXCLUDE localhost', `EXCLUDE ${LOOPBACK}`];
     return loopbackOnly
-        ? [`--host-resolver-rules=${[...rules, ...fence].join()}`, '--no-proxy-server']
-        : [`--host-resolver-rules=${rules.join()}`];
+        ? [`--host-resolver-rules=${[...rules, ...fence].join()}`, '--no-proxy-server', ...trust]
+        : [`--host-resolver-rules=${rules.join()}`, ...trust];
 }

@@ -1,10 +1,15 @@
 import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
-import { createServer, type IncomingHttpHeaders } from 'node:http';
+import { createServer, type IncomingHttpHeaders, type Server } from 'node:http';
+import { createServer as createSecureServer } from 'node:https';
 import type { AddressInfo } from 'node:net';
 import { join, parse } from 'node:path';
+import type { SecureContext } from 'node:tls';
+import { callbackify } from 'node:util';
 import { getRequestListener, type HttpBindings } from '@hono/node-server';
 import { Hono } from 'hono';
+import type { SitesTls } from '../host/reach';
+import { createAuthority } from './certificates';
 
 export type Site = Hono<{ Bindings: HttpBindings }>;
 
@@ -14,22 +19,43 @@ export interface Arrival {
     headers: IncomingHttpHeaders;
 }
 
+/** With `none`, the handshake fails. */
+export type Https = 'trusted' | 'untrusted' | 'none';
+
 export interface Sites {
     port: number;
+    tls: SitesTls;
     /** The requests that have really arrived, oldest first. */
     log: Arrival[];
     /** Puts up `name.localhost`, in place of any site of that name. */
     add(name: string, define: (site: Site) => void): void;
+    /** How `name.localhost` meets new https connections. */
+    setHttps(name: string, https: Https): void;
     close(): void;
 }
 
 const LOG_LIMIT = 10_000;
 const HOSTS = join(__dirname, 'hosts');
 
-/** Serves each file of hosts/ as the `*.localhost` of its name. */
+async function listen(server: Server): Promise<number> {
+    await once(server.listen(0, '127.0.0.1'), 'listening');
+    return (server.address() as AddressInfo).port;
+}
+
+/** Serves each file of hosts/ as the `*.localhost` of its name, over http and https. */
 export async function startSites(): Promise<Sites> {
     const sites = new Map<string, Site>();
     const log: Arrival[] = [];
+    const httpsByHost = new Map<string, Https>([['untrusted.localhost', 'untrusted']]);
+    const authorities = { trusted: await createAuthority('Demo sites'), untrusted: await createAuthority('Nobody') };
+
+    async function certify(host: string): Promise<SecureContext> {
+        const https = httpsByHost.get(host) ?? 'trusted';
+        if (https === 'none') {
+            throw new Error(`${host} has no https`);
+        }
+        return authorities[https].certify(host);
+    }
 
     function add(name: string, define: (site: Site) => void): void {
         const site: Site = new Hono();
@@ -53,12 +79,15 @@ export async function startSites(): Promise<Sites> {
         },
         { overrideGlobalObjects: false },
     );
-    const server = createServer(listener);
-    await once(server.listen(0, '127.0.0.1'), 'listening');
+    const plain = createServer(listener);
+    const secure = createSecureServer({ SNICallback: callbackify(certify) }, listener);
+    const { ca, spki } = authorities.trusted;
     return {
-        port: (server.address() as AddressInfo).port,
+        port: await listen(plain),
+        tls: { port: await listen(secure), ca, spki },
         log,
         add,
-        close: () => server.close().closeAllConnections(),
+        setHttps: (name, https) => httpsByHost.set(`${name}.localhost`, https),
+        close: () => [plain, secure].forEach(server => server.close().closeAllConnections()),
     };
 }

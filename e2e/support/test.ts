@@ -19,7 +19,7 @@ export const test = base.extend<{ sites: Sites; host: Host; phone: Phone; second
     },
     async host({ sites }, provide) {
         const dataFolder = mkdtempSync(join(tmpdir(), 'winnow-e2e-'));
-        const reach = { sitesPort: sites.port, loopbackOnly: true };
+        const reach = { sitesPort: sites.port, tls: sites.tls, loopbackOnly: true };
         const host = await startHost({ port: 0, dataFolder, reach, serveApp: async () => sirv(BUILT_APP) });
         await provide(host);
         await host.close();
