@@ -45,7 +45,7 @@ export const DEFAULTS: Defaults = {
         newTabTiles: [],
         blockingEnabled: true,
     },
-    lists: LIST_CATALOGUE.filter(list => list.enabled),
+    lists: Object.values(LIST_CATALOGUE).filter(list => list.enabled),
 };
 
 /** Under `ask`, a pop-up that the user tapped for opens without a question. */

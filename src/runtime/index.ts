@@ -1,10 +1,14 @@
 import type { Defaults } from '../constants/defaults';
 import type { Services } from '../services';
 import type { Storage } from '../storage';
-import { Blocker } from './blocker/blocker';
+import { Blocker, platformOf } from './blocker/blocker';
 import { serveCosmetics } from './blocker/cosmetics';
+import { CustomRules } from './blocker/customRules';
+import { listCompiler } from './blocker/listCompiler';
 import { FilterLists } from './blocker/lists';
+import { keepListsFresh } from './blocker/listUpdates';
 import { Reports } from './blocker/reports';
+import { WeeklyCount } from './blocker/weeklyCount';
 import { createWeb, type Web } from './pages';
 import { Prompts } from './prompts';
 import { LiveSettings } from './settings';
@@ -17,12 +21,14 @@ export interface Runtime {
     /** Begins what can wait until the first screen shows. */
     catchUp(): Promise<void>;
     blocker: Blocker;
+    customRules: CustomRules;
     lists: FilterLists;
     prompts: Prompts;
     reports: Reports;
     settings: LiveSettings;
     sites: Sites;
     web: Web;
+    weeklyCount: WeeklyCount;
 }
 
 export function createRuntime(services: Services, storage: Storage, defaults: Defaults): Runtime {
@@ -32,7 +38,9 @@ export function createRuntime(services: Services, storage: Storage, defaults: De
     const web = createWeb(services, sites, prompts);
     settings.watch(() => web.setup.applyToAll());
 
-    const lists = new FilterLists(storage, services, defaults.lists);
+    const compile = listCompiler(services, () => platformOf(web));
+    const customRules = new CustomRules(storage.customRules, services.clock, compile);
+    const lists = new FilterLists(storage, services, compile, customRules, defaults.lists);
     const reports = new Reports(web.pages, services.scheduler);
     const blocker = new Blocker(web, lists, reports, settings, sites);
     serveCosmetics(web, blocker);
@@ -51,14 +59,16 @@ export function createRuntime(services: Services, storage: Storage, defaults: De
             await Promise.all([settings.load(), sites.load(), lists.load(), web.port.commands.wipeProfiles()]);
         },
         async catchUp() {
-            await lists.fetchMissing();
+            await Promise.all([keepListsFresh(lists, settings, services)]);
         },
         blocker,
+        customRules,
         lists,
         prompts,
         reports,
         settings,
         sites,
         web,
+        weeklyCount: new WeeklyCount(storage.blockedCounts, services, reports),
     };
 }

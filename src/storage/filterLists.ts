@@ -1,11 +1,11 @@
 import * as v from 'valibot';
-import type { FilterList } from '../core/filters/list';
+import { type FilterList, LIST_FAILURES } from '../core/filters/list';
 import type { Database, KeyValues } from '../services/storage';
 import { Flag, Json, upsert, validRows } from './rows';
 
 const SEEDED_KEY = 'listsSeeded';
 
-const Reason = v.picklist(['network', 'status', 'empty', 'notAList', 'tooLarge', 'storage']);
+const Reason = v.picklist(LIST_FAILURES);
 const ListRow = v.object({
     id: v.string(),
     name: v.string(),

@@ -1,4 +1,6 @@
 import type { Services } from '../services';
+import { BlockedCountsRepository } from './blockedCounts';
+import { CustomRulesRepository } from './customRules';
 import { FilterListsRepository } from './filterLists';
 import { migrate } from './migrations';
 import { SettingsRepository } from './settings';
@@ -9,6 +11,8 @@ import { TabsRepository } from './tabs';
 export interface Storage {
     /** Has to finish before any repository is used. */
     prepare(): Promise<void>;
+    blockedCounts: BlockedCountsRepository;
+    customRules: CustomRulesRepository;
     filterLists: FilterListsRepository;
     settings: SettingsRepository;
     sites: SitesRepository;
@@ -25,6 +29,8 @@ export function createStorage({ sql, keyValues }: Pick<Services, 'sql' | 'keyVal
             await database.query('PRAGMA secure_delete = ON');
             await migrate(database);
         },
+        blockedCounts: new BlockedCountsRepository(database),
+        customRules: new CustomRulesRepository(database),
         filterLists: new FilterListsRepository(database, keyValues),
         settings: new SettingsRepository(database),
         sites: new SitesRepository(database),

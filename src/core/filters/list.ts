@@ -1,4 +1,6 @@
-export type ListFailure = 'network' | 'status' | 'empty' | 'notAList' | 'tooLarge' | 'storage';
+export const LIST_FAILURES = ['network', 'status', 'empty', 'notAList', 'tooLarge', 'storage'] as const;
+
+export type ListFailure = (typeof LIST_FAILURES)[number];
 
 /** A list as it is offered, before any fetch. */
 export interface ListOffer {
@@ -9,7 +11,7 @@ export interface ListOffer {
 
 export interface FilterList extends ListOffer {
     id: string;
-    /** When the server last sent or confirmed the rules. */
+    /** When the server last sent or confirmed the rules. Null while the device has none of them. */
     lastFetched: number | null;
     ruleCount: number;
     skippedCount: number;
@@ -18,4 +20,15 @@ export interface FilterList extends ListOffer {
     failure: { reason: ListFailure; at: number } | null;
 }
 
+export interface ListSource {
+    text: string;
+    /** Whether it may use the rules that can do harm, such as the `trusted-*` scriptlets. */
+    trusted: boolean;
+}
+
 export const LIST_SIZE_LIMIT = 50_000_000;
+
+/** The list that ships with the app. It can be switched off, but is never fetched or removed. */
+export const STARTER_LIST_ID = 'starter';
+/** The user's own rules, as verdicts name them. */
+export const OWN_RULES_ID = 'own';

@@ -1,28 +1,20 @@
 import { createNanoEvents } from 'nanoevents';
-import type { Verdict } from '../../core/filters/network/candidate';
-import type { RequestType } from '../../core/filters/requestTypes';
+import { type JudgedRequest, Report } from '../../core/blocker/report';
 import type { Scheduler } from '../../services/time';
 import type { LivePage, Visit } from '../pages/livePage';
 import type { LivePages } from '../pages/livePages';
 
-export interface BlockedRequest {
-    url: string;
-    type: RequestType;
-    verdict: Verdict;
+interface Events {
+    /** A tab's report has changed, or been replaced by the next page's. */
+    counted: (tabId: string, blockedCount: number) => void;
+    blocked: (page: LivePage) => void;
 }
 
-export interface Report {
-    count: number;
-    /** The first so many: a page that retries without end must not fill the memory. */
-    requests: BlockedRequest[];
-}
-
-const REQUEST_LIMIT = 500;
 const BATCH_MS = 100;
 
-/** What was blocked on each page. Counts go out in batches, so that no request waits for the screen. */
+/** Each page's report. Counts go out in batches, so that no request waits for the screen. */
 export class Reports {
-    readonly events = createNanoEvents<{ counted: (tabId: string, count: number) => void }>();
+    readonly events = createNanoEvents<Events>();
     private readonly byVisit = new WeakMap<Visit, Report>();
     private readonly unannounced = new Set<LivePage>();
 
@@ -35,15 +27,17 @@ export class Reports {
     }
 
     of(visit: Visit): Report {
-        const report = this.byVisit.get(visit) ?? { count: 0, requests: [] };
+        const report = this.byVisit.get(visit) ?? new Report();
         this.byVisit.set(visit, report);
         return report;
     }
 
-    record(page: LivePage, visit: Visit, request: BlockedRequest): void {
-        const report = this.of(visit);
-        if (++report.count <= REQUEST_LIMIT) {
-            report.requests.push(request);
+    /** For every request that was judged, blocked or not. Without a `frameUrl` it counts as the top frame's. */
+    record(page: LivePage, visit: Visit, request: Omit<JudgedRequest, 'frameUrl'> & { frameUrl?: string }): void {
+        const { url, type, verdict, frameUrl = `${visit.origin}/` } = request;
+        this.of(visit).add({ url, type, verdict, frameUrl });
+        if (verdict?.blocked) {
+            this.events.emit('blocked', page);
         }
         if (this.unannounced.size === 0) {
             this.scheduler.after(BATCH_MS, () => this.unannounced.forEach(each => this.announce(each)));
@@ -53,6 +47,6 @@ export class Reports {
 
     private announce(page: LivePage): void {
         this.unannounced.delete(page);
-        this.events.emit('counted', page.tabId, this.of(page.current).count);
+        this.events.emit('counted', page.tabId, this.of(page.current).blockedCount);
     }
 }

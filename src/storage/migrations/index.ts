@@ -1,8 +1,9 @@
 import type { Database, SqlStatement } from '../../services/storage';
 import { browser } from './001-browser';
+import { blocker } from './004-blocker';
 
 /** The database's `user_version` counts how many of these it has had. A released one never changes. */
-const MIGRATIONS: string[][] = [browser];
+const MIGRATIONS: string[][] = [browser, blocker];
 
 export class NewerDatabaseError extends Error {}
 
