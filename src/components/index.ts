@@ -10,6 +10,7 @@ export { Badge } from './display/Badge';
 export { Icon } from './display/Icon';
 export { Text } from './display/Text';
 export { Tile } from './display/Tile';
+export { CodeEditor, type LineError } from './editor/CodeEditor';
 export { Card } from './layout/Card';
 export { CrashGuard } from './layout/CrashGuard';
 export { EmptyCard } from './layout/EmptyCard';

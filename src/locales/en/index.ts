@@ -2,6 +2,7 @@ import { blocker } from './blocker';
 import { browser } from './browser';
 import { common } from './common';
 import { customise } from './customise';
+import { editor } from './editor';
 import { permissions } from './permissions';
 import { settings } from './settings';
 import { tabs } from './tabs';
@@ -11,6 +12,7 @@ export const en = {
     browser,
     common,
     customise,
+    editor,
     permissions,
     settings,
     tabs,
