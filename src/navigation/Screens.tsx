@@ -1,6 +1,12 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { BlockerScreen } from '../screens/blocker/BlockerScreen';
+import { FilterListScreen } from '../screens/blocker/lists/FilterListScreen';
+import { ListCatalogueScreen } from '../screens/blocker/lists/ListCatalogueScreen';
+import { RequestsScreen } from '../screens/blocker/report/RequestsScreen';
+import { AddressTestScreen } from '../screens/blocker/rules/AddressTestScreen';
+import { AllowedSitesScreen } from '../screens/blocker/rules/AllowedSitesScreen';
+import { CustomRulesScreen } from '../screens/blocker/rules/CustomRulesScreen';
 import { BrowserScreen } from '../screens/browser/BrowserScreen';
 import type { Routes } from '../screens/routes';
 import { SearchEngineScreen } from '../screens/settings/SearchEngineScreen';
@@ -13,7 +19,13 @@ export function Screens(): ReactElement {
     return (
         <Stack.Navigator screenOptions={{ headerShown: false }}>
             <Stack.Screen name="Browser" component={BrowserScreen} />
+            <Stack.Screen name="AddressTest" getComponent={() => AddressTestScreen} />
+            <Stack.Screen name="AllowedSites" getComponent={() => AllowedSitesScreen} />
             <Stack.Screen name="Blocker" getComponent={() => BlockerScreen} />
+            <Stack.Screen name="CustomRules" getComponent={() => CustomRulesScreen} />
+            <Stack.Screen name="FilterList" getComponent={() => FilterListScreen} />
+            <Stack.Screen name="ListCatalogue" getComponent={() => ListCatalogueScreen} />
+            <Stack.Screen name="Requests" getComponent={() => RequestsScreen} />
             <Stack.Screen name="SearchEngine" getComponent={() => SearchEngineScreen} />
             <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
         </Stack.Navigator>

@@ -8,6 +8,9 @@ import { listCompiler } from './blocker/listCompiler';
 import { FilterLists } from './blocker/lists';
 import { keepListsFresh } from './blocker/listUpdates';
 import { Reports } from './blocker/reports';
+import { ruleSuspects } from './blocker/ruleSuspects';
+import { askAboutSubscribeLinks } from './blocker/subscribeLinks';
+import { Troubleshooter } from './blocker/troubleshooter';
 import { WeeklyCount } from './blocker/weeklyCount';
 import { createWeb, type Web } from './pages';
 import { Prompts } from './prompts';
@@ -27,6 +30,7 @@ export interface Runtime {
     reports: Reports;
     settings: LiveSettings;
     sites: Sites;
+    troubleshooter: Troubleshooter;
     web: Web;
     weeklyCount: WeeklyCount;
 }
@@ -41,6 +45,8 @@ export function createRuntime(services: Services, storage: Storage, defaults: De
     const compile = listCompiler(services, () => platformOf(web));
     const customRules = new CustomRules(storage.customRules, services.clock, compile);
     const lists = new FilterLists(storage, services, compile, customRules, defaults.lists);
+    askAboutSubscribeLinks(web.navigator, prompts);
+
     const reports = new Reports(web.pages, services.scheduler);
     const blocker = new Blocker(web, lists, reports, settings, sites);
     serveCosmetics(web, blocker);
@@ -68,6 +74,7 @@ export function createRuntime(services: Services, storage: Storage, defaults: De
         reports,
         settings,
         sites,
+        troubleshooter: new Troubleshooter(web, [ruleSuspects({ blocker, customRules, reports })]),
         web,
         weeklyCount: new WeeklyCount(storage.blockedCounts, services, reports),
     };

@@ -4,6 +4,7 @@ import { Watched } from './watched';
 /** Each thing that the user can be asked on a page's behalf, and the form of the answer. */
 export interface PromptKinds {
     permission: [{ origin: string; permissions: PagePermission[] }, 'once' | 'always' | 'block'];
+    subscribe: [{ sourceUrl: string }, never];
     systemDenied: [{ permissions: PagePermission[] }, 'openSettings'];
 }
 

@@ -1,5 +1,5 @@
 import { combineReducers } from '@reduxjs/toolkit';
-import { filterLists } from './blocker/slice';
+import { blockerReducer } from './blocker/slice';
 import { launch } from './launch/slice';
 import { notice } from './notice/slice';
 import { overlay } from './overlay/slice';
@@ -8,7 +8,7 @@ import { settings, sites } from './settings/slice';
 import { tabs } from './tabs/slice';
 
 export const reducer = combineReducers({
-    filterLists: filterLists.reducer,
+    blocker: blockerReducer,
     launch: launch.reducer,
     notice: notice.reducer,
     overlay: overlay.reducer,

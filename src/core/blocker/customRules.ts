@@ -8,6 +8,14 @@ export interface CustomRule {
     updatedAt: number;
 }
 
+export interface OwnRules {
+    rules: CustomRule[];
+    /** Of those in force: no comment, blank line or error counts. */
+    ruleCount: number;
+}
+
+export const NO_OWN_RULES: OwnRules = { rules: [], ruleCount: 0 };
+
 export function textOfRules(rules: CustomRule[]): string {
     return rules.map(rule => rule.text).join('\n');
 }

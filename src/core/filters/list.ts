@@ -1,3 +1,5 @@
+import type { Problem } from './problems';
+
 export const LIST_FAILURES = ['network', 'status', 'empty', 'notAList', 'tooLarge', 'storage'] as const;
 
 export type ListFailure = (typeof LIST_FAILURES)[number];
@@ -24,6 +26,11 @@ export interface ListSource {
     text: string;
     /** Whether it may use the rules that can do harm, such as the `trusted-*` scriptlets. */
     trusted: boolean;
+}
+
+export interface SkippedRule {
+    text: string;
+    problem: Problem;
 }
 
 export const LIST_SIZE_LIMIT = 50_000_000;

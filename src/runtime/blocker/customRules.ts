@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
 import uuid from 'react-native-uuid';
-import { type CustomRule, matchLines, textOfRules } from '../../core/blocker/customRules';
+import { type CustomRule, matchLines, NO_OWN_RULES, type OwnRules, textOfRules } from '../../core/blocker/customRules';
+import type { RuleChange } from '../../core/blocker/quickRules';
 import type { CompiledList } from '../../core/filters/compileList';
-import type { SkippedLine } from '../../core/filters/problems';
 import type { Snapshot } from '../../core/filters/snapshot';
 import type { Clock } from '../../services/time';
 import type { CustomRulesRepository } from '../../storage/customRules';
@@ -12,8 +12,7 @@ import type { ListCompiler } from './listCompiler';
 const LINE_END = /\r\n?|\n/;
 
 /** The user's own rules. They are compiled as a list by themselves, so that a change recompiles no other. */
-export class CustomRules {
-    readonly all = new Watched<CustomRule[]>([]);
+export class CustomRules extends Watched<OwnRules> {
     /** Null while there is no valid rule. */
     readonly snapshot = new Watched<Snapshot | null>(null);
     private readonly writing = new Mutex();
@@ -21,47 +20,57 @@ export class CustomRules {
     constructor(
         private readonly repository: CustomRulesRepository,
         private readonly clock: Clock,
-        private readonly compiler: ListCompiler,
-    ) {}
+        private readonly compile: ListCompiler,
+    ) {
+        super(NO_OWN_RULES);
+    }
 
     load(): Promise<void> {
         return this.writing.runExclusive(async () => {
             const stored = await this.repository.load();
-            const compiled = await this.compile(textOfRules(stored));
+            const compiled = await this.check(textOfRules(stored));
             this.publish(judged(stored, compiled), compiled);
         });
     }
 
-    async check(text: string): Promise<SkippedLine[]> {
-        return (await this.compile(text)).skipped;
+    /** Compiles a text as it would be if it were saved. */
+    check(text: string): Promise<CompiledList> {
+        return this.compile({ text, trusted: true });
     }
 
     /** Saves an edit of the rules `seen`. Any that have come since, as from another device, are kept. */
-    replace(text: string, seen: CustomRule[]): Promise<void> {
+    replace(text: string, seen: CustomRule[]): Promise<OwnRules> {
         const seenIds = new Set(seen.map(rule => rule.id));
         const typed = text.trim() === '' ? [] : text.trimEnd().split(LINE_END);
         return this.rewrite(() =>
-            typed.concat(this.all.value.filter(({ id }) => !seenIds.has(id)).map(rule => rule.text)),
+            typed.concat(this.value.rules.filter(({ id }) => !seenIds.has(id)).map(rule => rule.text)),
         );
     }
 
-    /** Throws unless each is one valid rule: they are made from what pages say. */
-    async append(...rules: string[]): Promise<void> {
-        if (rules.some(rule => LINE_END.test(rule)) || (await this.check(rules.join('\n'))).length > 0) {
-            throw new Error('A rule that is not valid was to be added');
-        }
-        await this.rewrite(lines => lines.concat(rules.filter(rule => !lines.includes(rule))));
+    append(...rules: string[]): Promise<void> {
+        return this.change({ add: rules, remove: [] });
     }
 
     remove(...rules: string[]): Promise<void> {
-        return this.rewrite(lines => lines.filter(line => !rules.includes(line.trim())));
+        return this.change({ add: [], remove: rules });
     }
 
-    private rewrite(edit: (lines: string[]) => string[]): Promise<void> {
+    /** Throws unless each addition is one valid rule: they are made from what pages say. */
+    async change({ add, remove }: RuleChange): Promise<void> {
+        if (add.some(rule => LINE_END.test(rule)) || (await this.check(add.join('\n'))).skipped.length > 0) {
+            throw new Error('A rule that is not valid was to be added');
+        }
+        await this.rewrite(lines => [
+            ...lines.filter(line => !remove.includes(line.trim())),
+            ...add.filter(rule => !lines.includes(rule)),
+        ]);
+    }
+
+    private rewrite(edit: (lines: string[]) => string[]): Promise<OwnRules> {
         return this.writing.runExclusive(async () => {
-            const before = this.all.value;
+            const before = this.value.rules;
             const lines = edit(before.map(rule => rule.text));
-            const compiled = await this.compile(lines.join('\n'));
+            const compiled = await this.check(lines.join('\n'));
             const updatedAt = this.clock.now();
             const matches = matchLines(lines, before);
             const rules = judged(
@@ -78,16 +87,13 @@ export class CustomRules {
                 updatedAt,
             );
             this.publish(rules, compiled);
+            return this.value;
         });
     }
 
     private publish(rules: CustomRule[], { snapshot, ruleCount }: CompiledList): void {
-        this.all.set(rules);
+        this.set({ rules, ruleCount });
         this.snapshot.set(ruleCount > 0 ? snapshot : null);
-    }
-
-    private compile(text: string): Promise<CompiledList> {
-        return this.compiler({ text, trusted: true });
     }
 }
 

@@ -10,6 +10,7 @@ import {
     type ListOffer,
     type ListSource,
     OWN_RULES_ID,
+    type SkippedRule,
     STARTER_LIST_ID,
 } from '../../core/filters/list';
 import { textOfRules } from '../../core/blocker/customRules';
@@ -127,10 +128,21 @@ export class FilterLists {
     /** The text of anything in `active`. Null if the device no longer has it. */
     async sourceOf(id: string): Promise<ListSource | null> {
         if (id === OWN_RULES_ID) {
-            return { text: textOfRules(this.customRules.all.value), trusted: true };
+            return { text: textOfRules(this.customRules.value.rules), trusted: true };
         }
         const list = this.find(id);
         return list ? this.storedSource(list) : null;
+    }
+
+    /** They are not stored, so the list is compiled again to find them. */
+    async skippedIn(id: string): Promise<SkippedRule[]> {
+        const source = await this.sourceOf(id);
+        if (!source) {
+            return [];
+        }
+        const { skipped } = await this.compile(source);
+        const lines = source.text.replace(/\r\n?/g, '\n').split('\n');
+        return skipped.map(({ line, problem }) => ({ text: lines[line - 1], problem }));
     }
 
     private find(id: string): FilterList | undefined {

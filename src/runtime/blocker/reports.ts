@@ -1,5 +1,5 @@
 import { createNanoEvents } from 'nanoevents';
-import { type JudgedRequest, Report } from '../../core/blocker/report';
+import { type JudgedRequest, Report, type RequestGroup } from '../../core/blocker/report';
 import type { Scheduler } from '../../services/time';
 import type { LivePage, Visit } from '../pages/livePage';
 import type { LivePages } from '../pages/livePages';
@@ -19,7 +19,7 @@ export class Reports {
     private readonly unannounced = new Set<LivePage>();
 
     constructor(
-        pages: LivePages,
+        private readonly pages: LivePages,
         private readonly scheduler: Scheduler,
     ) {
         pages.events.on('committed', page => this.announce(page));
@@ -30,6 +30,11 @@ export class Reports {
         const report = this.byVisit.get(visit) ?? new Report();
         this.byVisit.set(visit, report);
         return report;
+    }
+
+    groupsIn(tabId: string): RequestGroup[] {
+        const page = this.pages.get(tabId);
+        return page ? this.of(page.current).groups() : [];
     }
 
     /** For every request that was judged, blocked or not. Without a `frameUrl` it counts as the top frame's. */

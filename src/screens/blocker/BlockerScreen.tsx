@@ -1,100 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog, EmptyCard, IconButton, Rows, Screen, Section, Switch, Text, TextDialog } from '../../components';
-import { typedAddress } from '../../core/address/input';
-import type { FilterList } from '../../core/filters/list';
-import { useEnvironment } from '../../hooks/useEnvironment';
+import { Badge, IconButton, Row, Rows, Screen, Section, Switch } from '../../components';
 import { useSetting } from '../../hooks/useSetting';
 import { useAppSelector, useAttempt } from '../../hooks/useStore';
+import { selectAllowedSites } from '../../store/blocker/selectors';
+import { updateLists } from '../../store/blocker/thunks';
 import { BlockingStatus } from './BlockingStatus';
-import { ListRow } from './ListRow';
+import { AddListDialog } from './lists/AddListDialog';
+import { ListRow } from './lists/ListRow';
 
-type OpenDialog = { kind: 'add' } | { kind: 'list'; list: FilterList } | null;
+function OwnRulesSection(): ReactElement {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const { rules, ruleCount } = useAppSelector(state => state.blocker.customRules);
+    const allowed = useAppSelector(selectAllowedSites);
+    const errors = rules.filter(rule => !rule.valid).length;
+    return (
+        <Section title={t('blocker.yourRules')}>
+            <Rows>
+                <Row
+                    icon="edit"
+                    title={t('blocker.custom.title')}
+                    detail={t('blocker.rules', { count: ruleCount })}
+                    trailing={
+                        errors > 0 ? (
+                            <Badge tone="danger" text={t('blocker.custom.errors', { count: errors })} />
+                        ) : undefined
+                    }
+                    onPress={() => navigation.navigate('CustomRules')}
+                />
+                <Row
+                    icon="shieldOff"
+                    title={t('blocker.allowed.title')}
+                    detail={t('blocker.allowed.count', { count: allowed.length })}
+                    onPress={() => navigation.navigate('AllowedSites')}
+                />
+                <Row
+                    icon="test"
+                    title={t('blocker.test.title')}
+                    detail={t('blocker.test.subtitle')}
+                    onPress={() => navigation.navigate('AddressTest')}
+                />
+            </Rows>
+        </Section>
+    );
+}
 
-/** The blocker's switch and its filter lists. */
+/** The blocker's switch, its filter lists and the user's own rules. */
 export function BlockerScreen(): ReactElement {
     const { t } = useTranslation();
-    const { lists } = useEnvironment().runtime;
+    const navigation = useNavigation();
     const attempt = useAttempt();
-    const all = useAppSelector(state => state.filterLists);
+    const lists = useAppSelector(state => state.blocker.lists);
     const [isOn, setOn] = useSetting('blockingEnabled');
-    const [dialog, setDialog] = useState<OpenDialog>(null);
-    const close = (): void => setDialog(null);
-
-    async function subscribe(text: string): Promise<string | boolean> {
-        const url = typedAddress(text);
-        if (url === null) {
-            return t('common.notAnAddress');
-        }
-        const failure = await lists.subscribe(url).catch(() => 'storage' as const);
-        return failure === null || t(`blocker.failure.${failure}`);
-    }
-
+    const [isAdding, setAdding] = useState(false);
     return (
         <Screen
             title={t('blocker.title')}
             subtitle={t('blocker.subtitle')}
             actions={
                 <>
-                    <IconButton
-                        icon="update"
-                        label={t('blocker.updateNow')}
-                        onPress={() => attempt(() => lists.updateAll())}
-                    />
-                    <IconButton
-                        icon="add"
-                        kind="filled"
-                        label={t('blocker.addList')}
-                        onPress={() => setDialog({ kind: 'add' })}
-                    />
+                    <IconButton icon="update" label={t('blocker.updateNow')} onPress={() => attempt(updateLists())} />
+                    <IconButton icon="add" kind="filled" label={t('blocker.addList')} onPress={() => setAdding(true)} />
                 </>
             }>
             <BlockingStatus trailing={<Switch label={t('blocker.globalSwitch')} value={isOn} onChange={setOn} />} />
-            <Section title={t('blocker.lists', { count: all.length })}>
-                {all.length === 0 ? (
-                    <EmptyCard icon="list" title={t('blocker.noLists')} hint={t('blocker.noListsHint')} />
-                ) : (
-                    <Rows>
-                        {all.map(list => (
-                            <ListRow key={list.id} list={list} onPress={() => setDialog({ kind: 'list', list })} />
-                        ))}
-                    </Rows>
-                )}
+            <Section
+                title={t('blocker.lists', { count: lists.length })}
+                action={{ label: t('blocker.catalogue.title'), onPress: () => navigation.navigate('ListCatalogue') }}>
+                <Rows>
+                    {lists.map(list => (
+                        <ListRow
+                            key={list.id}
+                            list={list}
+                            onPress={() => navigation.navigate('FilterList', { id: list.id })}
+                        />
+                    ))}
+                </Rows>
             </Section>
-            {dialog?.kind === 'add' && (
-                <TextDialog
-                    title={t('blocker.addList')}
-                    label={t('blocker.listAddress')}
-                    content="address"
-                    confirmLabel={t('common.add')}
-                    onSubmit={subscribe}
-                    onClose={close}
-                />
-            )}
-            {dialog?.kind === 'list' && (
-                <Dialog
-                    title={dialog.list.name}
-                    message={dialog.list.sourceUrl}
-                    onClose={close}
-                    actions={[
-                        {
-                            label: t('common.remove'),
-                            kind: 'destructive',
-                            onPress: () => attempt(() => lists.remove(dialog.list.id).then(close)),
-                        },
-                        { label: t('common.done'), onPress: close },
-                    ]}>
-                    <Text>
-                        {t('blocker.skipped', {
-                            rules: t('blocker.rules', { count: dialog.list.ruleCount }),
-                            count: dialog.list.skippedCount,
-                        })}
-                    </Text>
-                    {dialog.list.failure && (
-                        <Text tone="danger">{t(`blocker.failure.${dialog.list.failure.reason}`)}</Text>
-                    )}
-                </Dialog>
-            )}
+            <OwnRulesSection />
+            {isAdding && <AddListDialog onClose={() => setAdding(false)} />}
         </Screen>
     );
 }

@@ -12,7 +12,7 @@ interface BlockingStatusProps {
 export function BlockingStatus(props: BlockingStatusProps): ReactElement {
     const { t } = useTranslation();
     const isOn = useAppSelector(state => state.settings.blockingEnabled);
-    const inUse = useAppSelector(state => state.filterLists).filter(list => list.enabled && list.ruleCount > 0);
+    const inUse = useAppSelector(state => state.blocker.lists).filter(list => list.enabled && list.ruleCount > 0);
     const rules = t('blocker.rules', { count: inUse.reduce((sum, list) => sum + list.ruleCount, 0) });
     return (
         <Card>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect, useSyncExternalStore } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Row } from '../../components';
 import { useEnvironment } from '../../hooks/useEnvironment';
@@ -11,10 +11,7 @@ export function WeeklyCountCard(): ReactElement {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { weeklyCount } = useEnvironment().runtime;
-    const count = useSyncExternalStore(
-        changed => weeklyCount.watch(changed),
-        () => weeklyCount.value,
-    );
+    const count = useAppSelector(state => state.blocker.weeklyCount);
     const isOn = useAppSelector(state => state.settings.blockingEnabled);
     const open = (): void => navigation.navigate('Blocker');
 

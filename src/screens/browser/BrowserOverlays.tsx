@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { overlay } from '../../store/overlay/slice';
-import { ReportSheet } from '../blocker/ReportSheet';
+import { ReportSheet } from '../blocker/report/ReportSheet';
 import { MenuSheet } from './MenuSheet';
 
 /** Whichever sheet is open over the browser. */

@@ -8,6 +8,7 @@ import { NEW_TAB_URL } from '../../core/address/url';
 import { useAppDispatch, useAppSelector, useAttempt } from '../../hooks/useStore';
 import { selectShownUrl } from '../../store/pages/selectors';
 import { backStep } from '../../store/pages/thunks';
+import { DiagnosisBar } from '../blocker/report/DiagnosisBar';
 import { PagePrompts } from '../prompts/PagePrompts';
 import { AddressBar } from './AddressBar';
 import { BrowserOverlays } from './BrowserOverlays';
@@ -40,6 +41,7 @@ export function BrowserScreen(): ReactElement {
             style={[styles.screen, { backgroundColor: isNewTab ? theme.page : theme.card }]}>
             {!isNewTab && <AddressBar />}
             <PageLayer />
+            <DiagnosisBar />
             <Toolbar />
             <BrowserOverlays />
             <PagePrompts />

@@ -4,11 +4,13 @@ import { useEnvironment } from '../../hooks/useEnvironment';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Prompt, PromptKind } from '../../runtime/prompts';
 import { selectPrompt } from '../../store/pages/selectors';
+import { SubscribePrompt } from '../blocker/lists/SubscribePrompt';
 import { PermissionPrompt, SystemDeniedPrompt } from './PermissionPrompts';
 import type { PromptProps } from './promptProps';
 
 const DIALOGS: { [Kind in PromptKind]: () => ComponentType<PromptProps<Kind>> } = {
     permission: () => PermissionPrompt,
+    subscribe: () => SubscribePrompt,
     systemDenied: () => SystemDeniedPrompt,
 };
 

@@ -1,0 +1,36 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Dialog, Row, Rows } from '../../../components';
+import { useAttempt } from '../../../hooks/useStore';
+import { startTroubleshooting } from '../../../store/blocker/thunks';
+
+interface ReportToolsProps {
+    onOpenBlocker(): void;
+}
+
+/** What the user can do about the page, at the foot of its report. */
+export function ReportTools({ onOpenBlocker }: ReportToolsProps): ReactElement {
+    const { t } = useTranslation();
+    const attempt = useAttempt();
+    const [isExplaining, setExplaining] = useState(false);
+    const close = (): void => setExplaining(false);
+    return (
+        <>
+            <Rows>
+                <Row icon="repair" title={t('blocker.repair.title')} onPress={() => setExplaining(true)} />
+                <Row icon="list" title={t('blocker.title')} onPress={onOpenBlocker} />
+            </Rows>
+            {isExplaining && (
+                <Dialog
+                    title={t('blocker.repair.intro')}
+                    message={t('blocker.repair.introHint')}
+                    onClose={close}
+                    actions={[
+                        { label: t('common.cancel'), kind: 'outlined', onPress: close },
+                        { label: t('blocker.repair.start'), onPress: () => attempt(startTroubleshooting()) },
+                    ]}
+                />
+            )}
+        </>
+    );
+}
