@@ -1,4 +1,4 @@
-const ES_MODULES_ONLY = ['@exodus', 'css-what', 'nanoevents'];
+const ES_MODULES_ONLY = ['@exodus', 'css-what', 'entities', 'nanoevents'];
 const NEED_BABEL = [
     ...ES_MODULES_ONLY,
     '[^/]*react-native',
