@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { commonOriginOf } from './address/editions';
 
 const Choice = v.picklist(['ask', 'allow', 'block']);
 
@@ -25,6 +26,9 @@ export interface AllSiteOverrides {
     incognito: OverridesByOrigin;
 }
 
+/** `desktop` is kept under the origin that a site's editions have in common. */
 export function overridesFor(all: AllSiteOverrides, origin: string, incognito: boolean): SiteOverrides {
-    return { ...all.saved[origin], ...(incognito && all.incognito[origin]) };
+    const common = commonOriginOf(origin);
+    const { desktop = false } = { ...all.saved[common], ...(incognito && all.incognito[common]) };
+    return { ...all.saved[origin], ...(incognito && all.incognito[origin]), desktop };
 }

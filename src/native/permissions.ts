@@ -1,5 +1,12 @@
 import { Platform } from 'react-native';
-import { openSettings, type Permission, PERMISSIONS, requestMultiple, RESULTS } from 'react-native-permissions';
+import {
+    checkMultiple,
+    openSettings,
+    type Permission,
+    PERMISSIONS,
+    requestMultiple,
+    RESULTS,
+} from 'react-native-permissions';
 import type { Permissions, SystemPermission } from '../services/permissions';
 
 /** Any one of a set is enough: on Android the user may grant the rough location only. */
@@ -19,5 +26,7 @@ function systemNames(permission: SystemPermission): Permission[] {
 export const permissions: Permissions = {
     request: async permission =>
         Object.values(await requestMultiple(systemNames(permission))).includes(RESULTS.GRANTED),
+    isGranted: async permission =>
+        Object.values(await checkMultiple(systemNames(permission))).includes(RESULTS.GRANTED),
     openSettings: () => openSettings('application'),
 };

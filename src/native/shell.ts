@@ -28,5 +28,6 @@ export const shell: Shell = {
         return () => subscription.remove();
     },
     openDefaultBrowserSettings: () => NativeShell.openDefaultBrowserSettings(),
+    openInApp: (url, packageName) => NativeShell.openInApp(url, packageName),
     tick: () => NativeShell.tick(),
 };

@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { SITE_DEFAULTS } from '../constants/defaults';
+import { commonOriginOf } from '../core/address/editions';
 import { type AllSiteOverrides, overridesFor, type SiteOverrides, type SiteSettings } from '../core/sites';
 import type { Clock } from '../services/time';
 import type { SitesRepository } from '../storage/sites';
@@ -30,7 +31,20 @@ export class Sites extends Watched<AllSiteOverrides> {
         return { ...SITE_DEFAULTS, ...overridesFor(this.value, origin, incognito) };
     }
 
-    async change(origin: string, incognito: boolean, changes: SiteOverrides): Promise<void> {
+    async change(origin: string, incognito: boolean, { desktop, ...others }: SiteOverrides): Promise<void> {
+        if (Object.keys(others).length > 0) {
+            await this.store(origin, incognito, others);
+        }
+        if (desktop !== undefined) {
+            await this.store(commonOriginOf(origin), incognito, { desktop });
+        }
+    }
+
+    forgetIncognito(): void {
+        this.set({ ...this.value, incognito: {} });
+    }
+
+    private async store(origin: string, incognito: boolean, changes: SiteOverrides): Promise<void> {
         if (incognito) {
             const overrides = { ...this.value.incognito[origin], ...changes };
             this.set({ ...this.value, incognito: { ...this.value.incognito, [origin]: overrides } });
@@ -42,9 +56,5 @@ export class Sites extends Watched<AllSiteOverrides> {
             await this.repository.save(origin, overrides, this.clock.now());
             this.set({ ...this.value, saved: overrides ? { ...others, [origin]: overrides } : others });
         });
-    }
-
-    forgetIncognito(): void {
-        this.set({ ...this.value, incognito: {} });
     }
 }

@@ -4,5 +4,7 @@ export type SystemPermission = 'camera' | 'microphone' | 'location';
 export interface Permissions {
     /** Shows the system's question if it is still open. */
     request(permission: SystemPermission): Promise<boolean>;
+    /** Never shows a question. */
+    isGranted(permission: SystemPermission): Promise<boolean>;
     openSettings(): Promise<void>;
 }

@@ -14,6 +14,8 @@ export interface Shell {
     /** Also delivers what arrived before the call, such as the link that started the app. */
     onHandover(listener: (handover: Handover) => void): Unsubscribe;
     openDefaultBrowserSettings(): Promise<void>;
+    /** Hands an address to an app that takes links from the web. False if none does. iOS has no package names. */
+    openInApp(url: string, packageName: string | null): Promise<boolean>;
     /** A light haptic tick. */
     tick(): void;
 }

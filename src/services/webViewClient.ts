@@ -18,6 +18,8 @@ export interface WebViewEvents {
     /** From 0 to 1. Every load ends with 1, also one that failed or was stopped. */
     progressed: OfTab & { progress: number };
     failed: OfTab & { url: string; error: LoadError };
+    /** The document has, or is, content that came without https. Android blocks such parts, and never says this. */
+    mixedContent: OfTab;
     /** From a page script, or from a page that poses as one. Only `data` can be forged. Each needs one reply. */
     message: OfTab & { messageId: string; origin: string; isMainFrame: boolean; world: World; data: string };
     /** A response that the web view cannot show. `size` is -1 when unknown. */

@@ -2,6 +2,9 @@ import type { Services } from '../../../src/services';
 import type { Scheduler } from '../../../src/services/time';
 import type { Phone } from '../phone';
 
+/** The simulated phone has a mail app, a dialler, a messenger and a map. */
+const APP_SCHEMES = /^(mailto|tel|sms|geo):/;
+
 function createScheduler(phone: Phone): Scheduler {
     return {
         // A timer would be slowed to one a second in a browser tab that is out of view.
@@ -55,6 +58,7 @@ export function createPhoneServices(
         },
         permissions: {
             request: async permission => !phone.now.deniedPermissions.includes(permission),
+            isGranted: async permission => !phone.now.deniedPermissions.includes(permission),
             openSettings: () => show('The app’s permissions'),
         },
         scheduler: createScheduler(phone),
@@ -71,6 +75,11 @@ export function createPhoneServices(
             },
             onHandover: listener => phone.events.on('handover', listener),
             openDefaultBrowserSettings: () => show('The choice of a default browser'),
+            async openInApp(url, packageName) {
+                const isTaken = APP_SCHEMES.test(url);
+                await (isTaken && show(`${packageName ?? 'Another app'} with ${url}`));
+                return isTaken;
+            },
             tick() {},
         },
     };

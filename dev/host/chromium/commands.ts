@@ -24,9 +24,7 @@ export function createCommands(engine: Engine): WebViewCommands {
         async reload(tabId) {
             void engine.tab(tabId)?.session.offer('Page.reload');
         },
-        async stop(tabId) {
-            void engine.tab(tabId)?.session.offer('Page.stopLoading');
-        },
+        stop: async tabId => engine.tab(tabId)?.loads.stop(),
         async run(tabId, expression) {
             void engine
                 .tab(tabId)

@@ -25,6 +25,7 @@ export class Loads {
     private stepLanded: (() => void) | null = null;
     /** Android asks no question about a load that the app began, a reload or a step through history. */
     private skipsQuestion = false;
+    private isLoading = false;
     private lastError = '';
     private lastResponse: Protocol.Network.Response | null = null;
     /** Chromium starts a page with a blank entry in its history, and a web view does not. */
@@ -36,7 +37,10 @@ export class Loads {
     ) {
         const { session, targetId } = tab;
         this.firstIndex = isPopup ? 0 : 1;
-        const progress = (value: number): unknown => this.isRestoring || tab.notify('progressed', { progress: value });
+        const progress = (value: number): unknown => {
+            this.isLoading = value < 1;
+            return this.isRestoring || tab.notify('progressed', { progress: value });
+        };
         session.on('Page.frameStartedLoading', ({ frameId }) => frameId === targetId && progress(0.1));
         session.on('Page.domContentEventFired', () => progress(0.8));
         session.on(
@@ -72,6 +76,18 @@ export class Loads {
     load(url: string): void {
         this.skipsQuestion = true;
         void this.tab.session.offer('Page.navigate', { url });
+    }
+
+    stop(): void {
+        this.isLoading = false;
+        void this.tab.session.offer('Page.stopLoading');
+    }
+
+    /** What Android does when the user agent changes. */
+    restartIfLoading(): void {
+        if (this.isLoading) {
+            void this.tab.session.offer('Page.reload');
+        }
     }
 
     async step(by: number): Promise<void> {

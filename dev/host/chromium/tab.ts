@@ -25,6 +25,7 @@ export class Tab {
     readonly screen: Screen;
     readonly scripts: Scripts;
     filtering = true;
+    private userAgent: string | null = null;
 
     constructor(
         { tabId, profile, targetId, isPopup }: Identity,
@@ -80,5 +81,9 @@ export class Tab {
         void session.offer('Emulation.setEmulatedOSTextScale', { scale: textZoom / 100 });
         void session.offer('Network.setCookieControls', { enableThirdPartyCookieRestriction: !thirdPartyCookies });
         void session.offer('Runtime.runIfWaitingForDebugger');
+        if (userAgent !== (this.userAgent ?? userAgent)) {
+            this.loads.restartIfLoading();
+        }
+        this.userAgent = userAgent;
     }
 }

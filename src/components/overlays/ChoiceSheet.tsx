@@ -16,17 +16,23 @@ export interface Choice {
 
 interface ChoiceSheetProps {
     title: string;
+    detail?: string;
     choices: Choice[];
     onClose(): void;
 }
 
 /** A sheet of actions or options. It closes first, so that a choice can open the next dialog. */
-export function ChoiceSheet({ title, choices, onClose }: ChoiceSheetProps): ReactElement {
+export function ChoiceSheet({ title, detail, choices, onClose }: ChoiceSheetProps): ReactElement {
     return (
         <Sheet label={title} onClose={onClose}>
             <Text role="heading" size="heading" weight="bold" numberOfLines={2}>
                 {title}
             </Text>
+            {detail ? (
+                <Text size="small" tone="muted" numberOfLines={3}>
+                    {detail}
+                </Text>
+            ) : null}
             <Rows>
                 {choices.map(({ destructive, onPress, ...row }, i) => (
                     <Row

@@ -6,6 +6,7 @@ export interface Spec extends TurboModule {
     readonly onHandover: CodegenTypes.EventEmitter<void>;
     takeHandovers(): Promise<CodegenTypes.UnsafeObject[]>;
     openDefaultBrowserSettings(): Promise<void>;
+    openInApp(url: string, packageName: string | null): Promise<boolean>;
     tick(): void;
     sinceBoot(): number;
     /** Resolves from another thread, and so behind whatever is waiting for the JavaScript thread. */

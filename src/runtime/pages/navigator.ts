@@ -17,6 +17,8 @@ export interface Navigation extends Omit<NavigationRequest, 'tabId' | 'isMainFra
     page: LivePage;
     /** Whether the app itself asked for it: the address bar, a bookmark, a link from another app. */
     byApp: boolean;
+    /** Whether the request has been made up already, headers and all. */
+    isUnderWay?: boolean;
 }
 
 export type Ruling =
@@ -29,6 +31,8 @@ interface Events {
     /** The app has asked for a page. */
     requested: (tabId: string, url: string) => void;
     failed: (tabId: string, failure: PageFailure) => void;
+    /** A page or one of its frames wants an address that no rule has taken and no web view can show. */
+    unshowable: (navigation: Navigation) => void;
 }
 
 type TabRef = Pick<Tab, 'id' | 'incognito'>;
@@ -96,9 +100,15 @@ export class Navigator {
         await this.abandon(tabId);
     }
 
+    /** Shows why the document that was asked for will not come. */
+    fail(page: LivePage, failure: PageFailure): void {
+        this.events.emit('failed', page.tabId, failure);
+        void this.abandon(page.tabId);
+    }
+
     /** On Android this is the only word of form posts, reloads and steps through history. */
     async judgeDocument(page: LivePage, { url, method, hasGesture }: ResourceRequest): Promise<RequestAnswer> {
-        if (!this.admit({ page, url, method, hasGesture, isRedirect: false, byApp: false })) {
+        if (!this.admit({ page, url, method, hasGesture, isRedirect: false, byApp: false, isUnderWay: true })) {
             return { action: 'block' };
         }
         await this.setup.apply(page);
@@ -108,6 +118,9 @@ export class Navigator {
     private judgeNavigation(request: NavigationRequest): { allow: boolean } | Promise<{ allow: boolean }> {
         const { tabId, isMainFrame, ...details } = request;
         const page = this.pages.get(tabId);
+        if (page && !isMainFrame && !FRAME_SCHEMES.test(details.url)) {
+            this.events.emit('unshowable', { page, ...details, byApp: false });
+        }
         if (!isMainFrame) {
             return { allow: FRAME_SCHEMES.test(details.url) };
         }
@@ -154,6 +167,8 @@ export class Navigator {
             void this.load(page, ruling.url);
         } else if (ruling?.action === 'fail') {
             this.events.emit('failed', page.tabId, ruling.failure);
+        } else if (!ruling && !isShowable(url)) {
+            this.events.emit('unshowable', navigation);
         }
         if (ruling || !isShowable(url)) {
             return false;

@@ -9,6 +9,13 @@ export function reportFailure(error: unknown): Thunk {
     };
 }
 
+export function copyText(text: string): Thunk<Promise<void>> {
+    return async (dispatch, _, { services, t }) => {
+        await services.sharing.copy(text);
+        dispatch(notice.actions.shown({ text: t('common.copied') }));
+    };
+}
+
 /** Runs what the user asked for, and tells them if it failed. Gives whether it worked. */
 export function attempt(action: Thunk<unknown>): Thunk<Promise<boolean>> {
     return async dispatch => {
