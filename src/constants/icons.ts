@@ -1,3 +1,4 @@
+import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import AppWindow from 'lucide-react-native/icons/app-window';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Ban from 'lucide-react-native/icons/ban';
@@ -20,6 +21,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import FileText from 'lucide-react-native/icons/file-text';
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
+import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Folder from 'lucide-react-native/icons/folder';
 import Globe from 'lucide-react-native/icons/globe';
@@ -143,9 +145,12 @@ export const ICONS = {
     speak: Volume2,
     split: Rows2,
     star: Star,
+    subtract: Minus,
     tabs: Square,
     test: FlaskConical,
+    textSize: ALargeSmall,
     toolbar: PanelBottom,
+    torch: Flashlight,
     unlocked: LockOpen,
     up: ChevronUp,
     update: RefreshCw,

@@ -2,6 +2,8 @@ import * as v from 'valibot';
 
 export const THEME_MODES = ['system', 'light', 'dark'] as const;
 export const ACCENTS = ['teal', 'blue', 'violet', 'rose', 'orange', 'slate'] as const;
+/** In percent. */
+export const TEXT_ZOOMS = [70, 80, 90, 100, 110, 125, 150, 175, 200];
 
 export type ThemeMode = (typeof THEME_MODES)[number];
 export type Accent = (typeof ACCENTS)[number];
@@ -21,6 +23,7 @@ export const SettingsSchema = v.object({
     searchTemplate: SearchTemplate,
     theme: v.picklist(THEME_MODES),
     accent: v.picklist(ACCENTS),
+    textZoom: v.picklist(TEXT_ZOOMS),
     toolbar: v.array(v.string()),
     menu: v.array(v.string()),
     linkMenu: v.array(v.string()),

@@ -13,6 +13,7 @@ import { askAboutSubscribeLinks } from './blocker/subscribeLinks';
 import { Troubleshooter } from './blocker/troubleshooter';
 import { WeeklyCount } from './blocker/weeklyCount';
 import { createWeb, type Web } from './pages';
+import { createPageTools, type PageTools } from './pageTools';
 import { Prompts } from './prompts';
 import { LiveSettings } from './settings';
 import { Sites } from './sites';
@@ -26,6 +27,7 @@ export interface Runtime {
     blocker: Blocker;
     customRules: CustomRules;
     lists: FilterLists;
+    pageTools: PageTools;
     prompts: Prompts;
     reports: Reports;
     settings: LiveSettings;
@@ -70,6 +72,7 @@ export function createRuntime(services: Services, storage: Storage, defaults: De
         blocker,
         customRules,
         lists,
+        pageTools: createPageTools({ web, prompts, settings, sites, services }),
         prompts,
         reports,
         settings,

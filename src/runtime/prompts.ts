@@ -1,8 +1,9 @@
 import type { PagePermission } from '../services/webViewClient';
+import type { PageToolPrompts } from './pageTools/prompts';
 import { Watched } from './watched';
 
 /** Each thing that the user can be asked on a page's behalf, and the form of the answer. */
-export interface PromptKinds {
+export interface PromptKinds extends PageToolPrompts {
     permission: [{ origin: string; permissions: PagePermission[] }, 'once' | 'always' | 'block'];
     subscribe: [{ sourceUrl: string }, never];
     systemDenied: [{ permissions: PagePermission[] }, 'openSettings'];

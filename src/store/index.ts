@@ -2,6 +2,7 @@ import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/t
 import { wireBlocker } from './blocker/wiring';
 import { reportFailure } from './notice/thunks';
 import { wirePages } from './pages/wiring';
+import { wirePageTools } from './pageTools/wiring';
 import { reducer } from './reducer';
 import { wireSettings } from './settings/wiring';
 import { wireTabs } from './tabs/wiring';
@@ -29,6 +30,7 @@ export function createStore(environment: Environment): AppStore {
     const wiring: Wiring = { ...environment, dispatch, getState, listen: listeners.startListening };
     wireBlocker(wiring);
     wirePages(wiring);
+    wirePageTools(wiring);
     wireSettings(wiring);
     wireTabs(wiring);
     return store;

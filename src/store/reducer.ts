@@ -4,15 +4,18 @@ import { launch } from './launch/slice';
 import { notice } from './notice/slice';
 import { overlay } from './overlay/slice';
 import { pages, prompts, views } from './pages/slice';
+import { connections, pageSearch } from './pageTools/slice';
 import { settings, sites } from './settings/slice';
 import { tabs } from './tabs/slice';
 
 export const reducer = combineReducers({
     blocker: blockerReducer,
+    connections: connections.reducer,
     launch: launch.reducer,
     notice: notice.reducer,
     overlay: overlay.reducer,
     pages: pages.reducer,
+    pageSearch: pageSearch.reducer,
     prompts: prompts.reducer,
     settings: settings.reducer,
     sites: sites.reducer,

@@ -3,7 +3,10 @@ import { browser } from './browser';
 import { common } from './common';
 import { customise } from './customise';
 import { editor } from './editor';
+import { licences } from './licences';
+import { pageTools } from './pageTools';
 import { permissions } from './permissions';
+import { scanner } from './scanner';
 import { settings } from './settings';
 import { tabs } from './tabs';
 
@@ -13,7 +16,10 @@ export const en = {
     common,
     customise,
     editor,
+    licences,
+    pageTools,
     permissions,
+    scanner,
     settings,
     tabs,
 };

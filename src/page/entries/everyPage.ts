@@ -1,6 +1,9 @@
 import { collapseFrames } from '../cosmetics/collapseFrames';
 import { hideElements } from '../cosmetics/hideElements';
 import { openFrame } from '../frame';
+import { reportLongPresses } from '../gestures/longPress';
+import { reportNewWindowLinks } from '../gestures/newWindowLinks';
+import { reportPulls } from '../gestures/pullToRefresh';
 import { reportIcon } from '../reportIcon';
 
 const frame = openFrame();
@@ -8,3 +11,6 @@ const frame = openFrame();
 hideElements(frame);
 collapseFrames(frame);
 reportIcon(frame);
+reportLongPresses(frame);
+reportNewWindowLinks(frame);
+reportPulls(frame);

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, IconButton } from '../../components';
+import { IconButton } from '../../components';
 import { useTheme } from '../../context/ThemeContext';
 import { isWebUrl } from '../../core/address/url';
 import { useAppSelector, useAttempt } from '../../hooks/useStore';
-import { selectIsLoading, selectPage, selectShownUrl } from '../../store/pages/selectors';
+import { selectIsLoading, selectShownUrl } from '../../store/pages/selectors';
 import { reload, stopLoading } from '../../store/pages/thunks';
-import { selectActiveTab } from '../../store/tabs/selectors';
 import { RADIUS, SPACE } from '../../theme/tokens';
 import { BlockedBadge } from '../blocker/BlockedBadge';
+import { ConnectionButton } from '../pageTools/ConnectionButton';
 import { AddressField } from './AddressField';
 import { LoadProgress } from './LoadProgress';
 
@@ -20,17 +20,7 @@ export function AddressBar(): ReactElement {
     const attempt = useAttempt();
     const url = useAppSelector(selectShownUrl);
     const isLoading = useAppSelector(selectIsLoading);
-    const isConnected = useAppSelector(state => selectActiveTab(state)?.url === url && !selectPage(state).failure);
-    const isSecure = url.startsWith('https:');
 
-    const connection =
-        isConnected && isWebUrl(url) ? (
-            <View role="img" accessible aria-label={t(isSecure ? 'browser.secure' : 'browser.notSecure')}>
-                <Icon name={isSecure ? 'lock' : 'unlocked'} size={16} tone={isSecure ? 'muted' : 'warning'} />
-            </View>
-        ) : (
-            <Icon name="globe" size={16} tone="muted" />
-        );
     const controls = (
         <>
             {isWebUrl(url) && <BlockedBadge />}
@@ -47,7 +37,7 @@ export function AddressBar(): ReactElement {
     return (
         <View style={[styles.bar, { borderColor: theme.border }]}>
             <View style={[styles.pill, { backgroundColor: theme.raised }]}>
-                <AddressField url={url} leading={connection} trailing={controls} />
+                <AddressField url={url} leading={<ConnectionButton />} trailing={controls} />
             </View>
             <LoadProgress />
         </View>

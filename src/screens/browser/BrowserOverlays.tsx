@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { overlay } from '../../store/overlay/slice';
 import { ReportSheet } from '../blocker/report/ReportSheet';
+import { TextSizeSheet } from '../pageTools/TextSizeSheet';
 import { MenuSheet } from './MenuSheet';
 
 /** Whichever sheet is open over the browser. */
@@ -18,6 +19,8 @@ export function BrowserOverlays(): ReactElement | null {
             return <MenuSheet onClose={close} />;
         case 'report':
             return <ReportSheet onClose={close} />;
+        case 'textSize':
+            return <TextSizeSheet onClose={close} />;
         case undefined:
             return null;
     }

@@ -5,11 +5,19 @@ import { useAppSelector } from '../../hooks/useStore';
 import type { Prompt, PromptKind } from '../../runtime/prompts';
 import { selectPrompt } from '../../store/pages/selectors';
 import { SubscribePrompt } from '../blocker/lists/SubscribePrompt';
+import { LongPressSheet } from './LongPressSheet';
+import { OpenAppPrompt } from './OpenAppPrompt';
 import { PermissionPrompt, SystemDeniedPrompt } from './PermissionPrompts';
 import type { PromptProps } from './promptProps';
+import { ScriptDialog } from './ScriptDialog';
+import { SignInPrompt } from './SignInPrompt';
 
 const DIALOGS: { [Kind in PromptKind]: () => ComponentType<PromptProps<Kind>> } = {
+    dialog: () => ScriptDialog,
+    longPress: () => LongPressSheet,
+    openApp: () => OpenAppPrompt,
     permission: () => PermissionPrompt,
+    signIn: () => SignInPrompt,
     subscribe: () => SubscribePrompt,
     systemDenied: () => SystemDeniedPrompt,
 };
