@@ -17,6 +17,9 @@ export interface Conditions {
     /** How far the user has set the wall clock wrong. */
     clockErrorMs: number;
     clipboard: string;
+    /** The address of the picture that is held up to the camera, if any. */
+    cameraSubject: string;
+    isCameraBusy: boolean;
     deniedPermissions: SystemPermission[];
     /** The last thing that the app asked the operating system to show. */
     systemShows: string;
@@ -35,6 +38,8 @@ export class Phone {
         skippedMs: 0,
         clockErrorMs: 0,
         clipboard: '',
+        cameraSubject: '',
+        isCameraBusy: false,
         deniedPermissions: [],
         systemShows: '',
     });

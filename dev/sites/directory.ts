@@ -1,8 +1,10 @@
 export const DEMO_SITES = {
     'Harbour Times': 'http://news.localhost/',
     'Island Forum': 'http://forum.localhost/',
+    'Harbour Office': 'https://office.localhost/',
 };
 
 export const TEST_LOGINS = {
     'Island Forum': { user: 'ann', password: 'low-tide' },
+    'Harbour Office': { user: 'erlend', password: 'slack-water' },
 };

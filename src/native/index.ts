@@ -1,4 +1,5 @@
 import type { Services } from '../services';
+import { camera } from './camera';
 import { documents } from './documents';
 import { createHttp } from './http';
 import { logger } from './logger';
@@ -13,6 +14,7 @@ import { webView } from './webView';
 
 export function createPhoneServices(): Services {
     return {
+        camera,
         clock,
         crypto: NativeCrypto,
         documents,

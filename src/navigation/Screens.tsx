@@ -8,7 +8,10 @@ import { AddressTestScreen } from '../screens/blocker/rules/AddressTestScreen';
 import { AllowedSitesScreen } from '../screens/blocker/rules/AllowedSitesScreen';
 import { CustomRulesScreen } from '../screens/blocker/rules/CustomRulesScreen';
 import { BrowserScreen } from '../screens/browser/BrowserScreen';
+import { LicenceScreen } from '../screens/licences/LicenceScreen';
+import { LicencesScreen } from '../screens/licences/LicencesScreen';
 import type { Routes } from '../screens/routes';
+import { ScannerScreen } from '../screens/scanner/ScannerScreen';
 import { SearchEngineScreen } from '../screens/settings/SearchEngineScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 
@@ -24,8 +27,11 @@ export function Screens(): ReactElement {
             <Stack.Screen name="Blocker" getComponent={() => BlockerScreen} />
             <Stack.Screen name="CustomRules" getComponent={() => CustomRulesScreen} />
             <Stack.Screen name="FilterList" getComponent={() => FilterListScreen} />
+            <Stack.Screen name="Licence" getComponent={() => LicenceScreen} />
+            <Stack.Screen name="Licences" getComponent={() => LicencesScreen} />
             <Stack.Screen name="ListCatalogue" getComponent={() => ListCatalogueScreen} />
             <Stack.Screen name="Requests" getComponent={() => RequestsScreen} />
+            <Stack.Screen name="Scanner" getComponent={() => ScannerScreen} />
             <Stack.Screen name="SearchEngine" getComponent={() => SearchEngineScreen} />
             <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
         </Stack.Navigator>

@@ -6,8 +6,11 @@ export type Routes = {
     Browser: undefined;
     CustomRules: undefined;
     FilterList: { id: string };
+    Licence: { index: number };
+    Licences: undefined;
     ListCatalogue: undefined;
     Requests: undefined;
+    Scanner: undefined;
     SearchEngine: undefined;
     Settings: undefined;
 };

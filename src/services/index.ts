@@ -1,3 +1,4 @@
+import type { Camera } from './camera';
 import type { Clock, Scheduler } from './time';
 import type { Crypto } from './crypto';
 import type { Documents } from './documents';
@@ -12,6 +13,7 @@ import type { WebView } from './webView';
 
 /** Everything outside the app. Each entry point hands one set of these to `createApp`. */
 export interface Services {
+    camera: Camera;
     clock: Clock;
     crypto: Crypto;
     documents: Documents;

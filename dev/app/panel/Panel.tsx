@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { CameraGroup } from './CameraGroup';
 import { ClockGroup } from './ClockGroup';
 import { DeviceGroup } from './DeviceGroup';
 import type { PanelProps } from './Group';
@@ -13,6 +14,7 @@ export function Panel(props: PanelProps): ReactElement {
             <DeviceGroup {...props} />
             <ClockGroup {...props} />
             <SystemGroup {...props} />
+            <CameraGroup {...props} />
         </aside>
     );
 }

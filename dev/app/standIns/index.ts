@@ -1,6 +1,7 @@
 import type { Services } from '../../../src/services';
 import type { HostLink } from '../connectToHost';
 import type { Phone } from '../phone';
+import { createCamera } from './camera';
 import { documents } from './documents';
 import { createHostServices } from './hostServices';
 import { logger } from './logger';
@@ -13,6 +14,7 @@ export function createStandIns(link: HostLink, phone: Phone): Services {
     return {
         ...createHostServices(link.host),
         ...createPhoneServices(phone),
+        camera: createCamera(phone),
         documents,
         logger,
         webView: createWebView(link, phone.lacks),

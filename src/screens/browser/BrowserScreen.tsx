@@ -9,6 +9,7 @@ import { useAppDispatch, useAppSelector, useAttempt } from '../../hooks/useStore
 import { selectShownUrl } from '../../store/pages/selectors';
 import { backStep } from '../../store/pages/thunks';
 import { DiagnosisBar } from '../blocker/report/DiagnosisBar';
+import { FindBar } from '../pageTools/FindBar';
 import { PagePrompts } from '../prompts/PagePrompts';
 import { AddressBar } from './AddressBar';
 import { BrowserOverlays } from './BrowserOverlays';
@@ -22,6 +23,7 @@ export function BrowserScreen(): ReactElement {
     const dispatch = useAppDispatch();
     const attempt = useAttempt();
     const isNewTab = useAppSelector(state => selectShownUrl(state) === NEW_TAB_URL);
+    const isFinding = useAppSelector(state => state.pageSearch !== null);
 
     useSystemBack(() => {
         if (!navigation.isFocused()) {
@@ -42,7 +44,7 @@ export function BrowserScreen(): ReactElement {
             {!isNewTab && <AddressBar />}
             <PageLayer />
             <DiagnosisBar />
-            <Toolbar />
+            {isFinding ? <FindBar /> : <Toolbar />}
             <BrowserOverlays />
             <PagePrompts />
         </SafeAreaView>

@@ -3,6 +3,9 @@ import type { IconName } from '../../constants/icons';
 import { overlay } from '../../store/overlay/slice';
 import { selectPage } from '../../store/pages/selectors';
 import { backStep, goForward, goHome } from '../../store/pages/thunks';
+import { selectHasWebAddress, selectShowsSite } from '../../store/pageTools/selectors';
+import { findInPage, sharePage, toggleDesktopSite } from '../../store/pageTools/thunks';
+import { selectActiveSite } from '../../store/settings/selectors';
 import { selectIsIncognito } from '../../store/tabs/selectors';
 import { openTab } from '../../store/tabs/thunks';
 import type { Dispatch, Environment, State } from '../../store/types';
@@ -43,6 +46,16 @@ const REGISTRY = {
         run: ({ state, dispatch }) => dispatch(openTab({ incognito: selectIsIncognito(state) })),
     },
     incognito: { icon: 'incognito', run: ({ dispatch }) => dispatch(openTab({ incognito: true })) },
+    share: { icon: 'share', isEnabled: selectHasWebAddress, run: ({ dispatch }) => dispatch(sharePage()) },
+    desktop: {
+        icon: 'desktop',
+        isEnabled: selectHasWebAddress,
+        isActive: state => selectActiveSite(state).settings.desktop,
+        run: ({ dispatch }) => dispatch(toggleDesktopSite()),
+    },
+    find: { icon: 'find', isEnabled: selectShowsSite, run: ({ dispatch }) => dispatch(findInPage()) },
+    textSize: { icon: 'textSize', run: ({ dispatch }) => dispatch(overlay.actions.opened({ kind: 'textSize' })) },
+    scan: { icon: 'scan', run: ({ navigation }) => navigation.navigate('Scanner') },
     blocker: { icon: 'shield', run: ({ navigation }) => navigation.navigate('Blocker') },
     settings: { icon: 'settings', run: ({ navigation }) => navigation.navigate('Settings') },
 } satisfies Record<string, BrowserAction>;

@@ -2,7 +2,7 @@ import type { IconName } from '../../constants/icons';
 import { displayUrl } from '../../core/address/display';
 import { isWebUrl } from '../../core/address/url';
 import type { Tab } from '../../core/tabs/tab';
-import { notice } from '../../store/notice/slice';
+import { copyText } from '../../store/notice/thunks';
 import { openInSplit } from '../../store/tabs/split';
 import { type NewTab, openInBackground, openTab } from '../../store/tabs/thunks';
 import type { ActionContext } from './actions';
@@ -60,14 +60,29 @@ const REGISTRY = {
     copyLink: {
         icon: 'copy',
         subject: 'linkUrl',
-        async run({ dispatch, services, t, url }) {
-            await services.sharing.copy(displayUrl(url));
-            dispatch(notice.actions.shown({ text: t('common.copied') }));
-        },
+        run: ({ dispatch, url }) => dispatch(copyText(displayUrl(url))),
     },
     shareLink: {
         icon: 'share',
         subject: 'linkUrl',
+        run: ({ services, url }) => services.sharing.share(displayUrl(url)),
+    },
+    openImage: {
+        icon: 'image',
+        subject: 'imageUrl',
+        isOffered: isWebUrl,
+        run: ({ dispatch, tab, url }) => dispatch(openTab(childOf(tab, url))),
+    },
+    copyImageAddress: {
+        icon: 'copy',
+        subject: 'imageUrl',
+        isOffered: isWebUrl,
+        run: ({ dispatch, url }) => dispatch(copyText(displayUrl(url))),
+    },
+    shareImage: {
+        icon: 'share',
+        subject: 'imageUrl',
+        isOffered: isWebUrl,
         run: ({ services, url }) => services.sharing.share(displayUrl(url)),
     },
 } satisfies Record<string, LinkAction>;

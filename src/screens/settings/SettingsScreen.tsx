@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row, Rows, Screen, Section } from '../../components';
 import { BlockingStatus } from '../blocker/BlockingStatus';
+import { AboutSection } from '../licences/AboutSection';
 import { AppearanceSection } from './AppearanceSection';
 import { GeneralSection } from './GeneralSection';
 
@@ -25,6 +26,7 @@ export function SettingsScreen(): ReactElement {
             </Section>
             <GeneralSection />
             <AppearanceSection />
+            <AboutSection />
         </Screen>
     );
 }
