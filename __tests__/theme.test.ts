@@ -1,7 +1,7 @@
 import { colord, extend } from 'colord';
 import a11y from 'colord/plugins/a11y';
 import { ACCENTS } from '../src/core/settings';
-import { createTheme, tint } from '../src/theme/palette';
+import { createTheme, INCOGNITO_THEME, tint } from '../src/theme/palette';
 
 extend([a11y]);
 
@@ -10,18 +10,18 @@ function over(ground, veil) {
     return Object.fromEntries(['r', 'g', 'b'].map(part => [part, above[part] * above.a + below[part] * (1 - above.a)]));
 }
 
-test.each(['light', 'dark'].flatMap(scheme => ACCENTS.map(accent => [scheme, accent])))(
-    '%s with %s keeps all text at 4.5:1',
-    (scheme, accent) => {
-        const theme = createTheme(scheme, accent);
-        const tinted = ['accent', 'danger', 'warning', 'success'];
-        const pairs = [
-            ['onAccent', theme.accent],
-            ...['text', 'muted', ...tinted].flatMap(tone =>
-                [theme.page, theme.card, theme.raised].map(ground => [tone, ground]),
-            ),
-            ...tinted.map(tone => [tone, over(theme.card, tint(theme[tone]))]),
-        ];
-        expect(pairs.filter(([tone, ground]) => colord(theme[tone]).contrast(ground) < 4.5)).toEqual([]);
-    },
+const CHOSEN_THEMES = ['light', 'dark'].flatMap(scheme =>
+    ACCENTS.map(accent => [`${scheme} with ${accent}`, createTheme(scheme, accent)]),
 );
+
+test.each([...CHOSEN_THEMES, ['incognito', INCOGNITO_THEME]])('%s keeps all text at 4.5:1', (_, theme) => {
+    const tinted = ['accent', 'danger', 'warning', 'success'];
+    const pairs = [
+        ['onAccent', theme.accent],
+        ...['text', 'muted', ...tinted].flatMap(tone =>
+            [theme.page, theme.card, theme.raised].map(ground => [tone, ground]),
+        ),
+        ...tinted.map(tone => [tone, over(theme.card, tint(theme[tone]))]),
+    ];
+    expect(pairs.filter(([tone, ground]) => colord(theme[tone]).contrast(ground) < 4.5)).toEqual([]);
+});

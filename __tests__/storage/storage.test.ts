@@ -13,6 +13,7 @@ const TAB = {
     openerId: null,
     incognito: false,
     lastActive: 1,
+    position: 1,
 };
 
 test('one bad setting costs only itself', async () => {
@@ -32,19 +33,19 @@ test('a database from a newer version is refused and left as it is', async () =>
 test('nothing of an incognito tab is stored', async () => {
     const { storage } = await openStorage();
     await storage.tabs.save([TAB, { ...TAB, id: 'secret', incognito: true }], []);
-    await storage.tabs.saveState('secret', 'history');
+    await storage.tabs.saveKeepsake('secret', 'state', 'history');
     expect((await storage.tabs.load()).tabs).toEqual([TAB]);
-    expect(await storage.tabs.loadState('secret')).toBeNull();
+    expect(await storage.tabs.loadKeepsake('secret', 'state')).toBeNull();
 });
 
 test('a tab that has moved on never wakes with the history of the page before', async () => {
     const { storage } = await openStorage();
     await storage.tabs.save([TAB], []);
-    await storage.tabs.saveState('a', 'history');
+    await storage.tabs.saveKeepsake('a', 'state', 'history');
     await storage.tabs.save([{ ...TAB, title: 'Renamed' }], []);
-    expect(await storage.tabs.loadState('a')).toBe('history');
+    expect(await storage.tabs.loadKeepsake('a', 'state')).toBe('history');
     await storage.tabs.save([{ ...TAB, url: 'https://b.example/' }], []);
-    expect(await storage.tabs.loadState('a')).toBeNull();
+    expect(await storage.tabs.loadKeepsake('a', 'state')).toBeNull();
 });
 
 test('a damaged database of compiled lists is started anew', async () => {

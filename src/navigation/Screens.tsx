@@ -8,12 +8,15 @@ import { AddressTestScreen } from '../screens/blocker/rules/AddressTestScreen';
 import { AllowedSitesScreen } from '../screens/blocker/rules/AllowedSitesScreen';
 import { CustomRulesScreen } from '../screens/blocker/rules/CustomRulesScreen';
 import { BrowserScreen } from '../screens/browser/BrowserScreen';
+import { LayoutScreen } from '../screens/customise/LayoutScreen';
+import { NewTabEditorScreen } from '../screens/customise/NewTabEditorScreen';
 import { LicenceScreen } from '../screens/licences/LicenceScreen';
 import { LicencesScreen } from '../screens/licences/LicencesScreen';
 import type { Routes } from '../screens/routes';
 import { ScannerScreen } from '../screens/scanner/ScannerScreen';
 import { SearchEngineScreen } from '../screens/settings/SearchEngineScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TabsScreen } from '../screens/tabs/TabsScreen';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -29,11 +32,14 @@ export function Screens(): ReactElement {
             <Stack.Screen name="FilterList" getComponent={() => FilterListScreen} />
             <Stack.Screen name="Licence" getComponent={() => LicenceScreen} />
             <Stack.Screen name="Licences" getComponent={() => LicencesScreen} />
+            <Stack.Screen name="Layout" getComponent={() => LayoutScreen} />
             <Stack.Screen name="ListCatalogue" getComponent={() => ListCatalogueScreen} />
+            <Stack.Screen name="NewTabEditor" getComponent={() => NewTabEditorScreen} />
             <Stack.Screen name="Requests" getComponent={() => RequestsScreen} />
             <Stack.Screen name="Scanner" getComponent={() => ScannerScreen} />
             <Stack.Screen name="SearchEngine" getComponent={() => SearchEngineScreen} />
             <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+            <Stack.Screen name="Tabs" getComponent={() => TabsScreen} />
         </Stack.Navigator>
     );
 }

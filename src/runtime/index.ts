@@ -17,6 +17,8 @@ import { createPageTools, type PageTools } from './pageTools';
 import { Prompts } from './prompts';
 import { LiveSettings } from './settings';
 import { Sites } from './sites';
+import { Activity } from './tabs/activity';
+import { Keepsakes } from './tabs/keepsakes';
 
 /** What goes on whether or not a screen is mounted. */
 export interface Runtime {
@@ -24,8 +26,10 @@ export interface Runtime {
     start(): Promise<void>;
     /** Begins what can wait until the first screen shows. */
     catchUp(): Promise<void>;
+    activity: Activity;
     blocker: Blocker;
     customRules: CustomRules;
+    keepsakes: Keepsakes;
     lists: FilterLists;
     pageTools: PageTools;
     prompts: Prompts;
@@ -69,8 +73,10 @@ export function createRuntime(services: Services, storage: Storage, defaults: De
         async catchUp() {
             await Promise.all([keepListsFresh(lists, settings, services)]);
         },
+        activity: new Activity(web),
         blocker,
         customRules,
+        keepsakes: new Keepsakes(web, storage.tabs),
         lists,
         pageTools: createPageTools({ web, prompts, settings, sites, services }),
         prompts,

@@ -8,11 +8,14 @@ export type Routes = {
     FilterList: { id: string };
     Licence: { index: number };
     Licences: undefined;
+    Layout: { setting: 'toolbar' | 'menu' | 'linkMenu' };
     ListCatalogue: undefined;
+    NewTabEditor: undefined;
     Requests: undefined;
     Scanner: undefined;
     SearchEngine: undefined;
     Settings: undefined;
+    Tabs: undefined;
 };
 
 declare global {

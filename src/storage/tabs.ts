@@ -1,9 +1,16 @@
 import * as v from 'valibot';
-import type { Tab } from '../core/tabs/tab';
+import { ACCENTS } from '../core/settings';
+import type { Tab, TabGroup } from '../core/tabs/tab';
 import type { Database, KeyValues, SqlStatement } from '../services/storage';
 import { upsert, validRows } from './rows';
 
 const ACTIVE_TAB_KEY = 'activeTab';
+
+/** These are large, so each has a table of its own and is read only when it is needed. */
+const KEEPSAKE_TABLES = { state: 'tabStates', thumbnail: 'tabThumbnails' };
+
+/** A tab's back-and-forward list as the web view wrote it, or its picture as a data URI. */
+export type Keepsake = keyof typeof KEEPSAKE_TABLES;
 
 const TabRow = v.object({
     id: v.string(),
@@ -11,8 +18,21 @@ const TabRow = v.object({
     title: v.string(),
     groupId: v.nullable(v.string()),
     openerId: v.nullable(v.string()),
+    incognito: v.optional(v.literal(false), false),
     lastActive: v.number(),
+    position: v.number(),
 });
+
+const GroupRow = v.object({
+    id: v.string(),
+    name: v.string(),
+    color: v.fallback(v.picklist(ACCENTS), ACCENTS[0]),
+    position: v.number(),
+});
+
+function deletions(table: string, ids: string[]): SqlStatement[] {
+    return ids.map(id => [`DELETE FROM ${table} WHERE id = ?`, [id]]);
+}
 
 /** Normal tabs only: whatever is incognito is dropped here, before it can reach the disk. */
 export class TabsRepository {
@@ -21,18 +41,26 @@ export class TabsRepository {
         private readonly keyValues: KeyValues,
     ) {}
 
-    async load(): Promise<{ tabs: Tab[]; activeId: string | null }> {
-        const [rows, activeId] = await Promise.all([
-            this.database.query('SELECT * FROM tabs ORDER BY rowid'),
+    async load(): Promise<{ tabs: Tab[]; groups: TabGroup[]; activeId: string | null }> {
+        const [tabs, groups, activeId] = await Promise.all([
+            this.database.query('SELECT * FROM tabs ORDER BY position'),
+            this.database.query('SELECT * FROM tabGroups ORDER BY position'),
             this.keyValues.get(ACTIVE_TAB_KEY),
         ]);
-        return { tabs: validRows(rows, TabRow).map(row => ({ ...row, incognito: false })), activeId };
+        return { tabs: validRows(tabs, TabRow), groups: validRows(groups, GroupRow), activeId };
     }
 
     save(changed: Tab[], closedIds: string[]): Promise<void> {
-        return this.database.transact([
+        return this.write([
             ...changed.flatMap(({ incognito, ...row }) => (incognito ? [] : [upsert('tabs', 'id', row)])),
-            ...closedIds.map((id): SqlStatement => ['DELETE FROM tabs WHERE id = ?', [id]]),
+            ...deletions('tabs', closedIds),
+        ]);
+    }
+
+    saveGroups(changed: TabGroup[], removedIds: string[]): Promise<void> {
+        return this.write([
+            ...changed.map(group => upsert('tabGroups', 'id', group)),
+            ...deletions('tabGroups', removedIds),
         ]);
     }
 
@@ -42,16 +70,21 @@ export class TabsRepository {
         }
     }
 
-    /** A tab's back-and-forward list, as the web view wrote it. */
-    async loadState(tabId: string): Promise<string | null> {
-        const [row] = await this.database.query('SELECT state FROM tabStates WHERE tabId = ?', [tabId]);
-        return typeof row?.state === 'string' ? row.state : null;
+    async loadKeepsake(tabId: string, kind: Keepsake): Promise<string | null> {
+        const sql = `SELECT ${kind} AS value FROM ${KEEPSAKE_TABLES[kind]} WHERE tabId = ?`;
+        const [row] = await this.database.query(sql, [tabId]);
+        return typeof row?.value === 'string' ? row.value : null;
     }
 
-    async saveState(tabId: string, state: string): Promise<void> {
-        await this.database.query('INSERT OR REPLACE INTO tabStates SELECT id, ? FROM tabs WHERE id = ?', [
-            state,
-            tabId,
-        ]);
+    /** Does nothing for a tab that is not stored. */
+    async saveKeepsake(tabId: string, kind: Keepsake, value: string): Promise<void> {
+        const sql = `INSERT OR REPLACE INTO ${KEEPSAKE_TABLES[kind]} SELECT id, ? FROM tabs WHERE id = ?`;
+        await this.database.query(sql, [value, tabId]);
+    }
+
+    private async write(statements: SqlStatement[]): Promise<void> {
+        if (statements.length > 0) {
+            await this.database.transact(statements);
+        }
     }
 }

@@ -6,7 +6,7 @@ import { overlay } from './overlay/slice';
 import { pages, prompts, views } from './pages/slice';
 import { connections, pageSearch } from './pageTools/slice';
 import { settings, sites } from './settings/slice';
-import { tabs } from './tabs/slice';
+import { tabGroups, tabs } from './tabs/slice';
 
 export const reducer = combineReducers({
     blocker: blockerReducer,
@@ -19,6 +19,7 @@ export const reducer = combineReducers({
     prompts: prompts.reducer,
     settings: settings.reducer,
     sites: sites.reducer,
+    tabGroups: tabGroups.reducer,
     tabs: tabs.reducer,
     views: views.reducer,
 });

@@ -7,6 +7,8 @@ export type Tone = 'text' | 'muted' | 'accent' | 'onAccent' | 'danger' | 'warnin
 
 export interface Theme extends Record<Tone | 'page' | 'card' | 'raised' | 'border' | 'scrim', string> {
     scheme: Scheme;
+    /** What is typed under this theme is kept from the keyboard's memory. */
+    isPrivate?: true;
 }
 
 const NEUTRALS: Record<Scheme, Omit<Theme, 'accent' | 'scheme'>> = {
@@ -47,8 +49,29 @@ const ACCENT_COLORS: Record<Accent, Record<Scheme, string>> = {
     slate: { light: '#3F4A5C', dark: '#A9B4C6' },
 };
 
+/** The same whatever the user's theme and accent, and like none of them. */
+export const INCOGNITO_THEME: Theme = {
+    ...NEUTRALS.dark,
+    scheme: 'dark',
+    isPrivate: true,
+    page: '#1A1033',
+    card: '#251848',
+    raised: '#31215C',
+    border: '#413070',
+    text: '#F2EEFC',
+    muted: '#B0A4D1',
+    accent: '#C7B0FF',
+    onAccent: '#1A1033',
+    danger: '#FF8A8E',
+    success: '#5CCB90',
+};
+
+export function accentColor(accent: Accent, scheme: Scheme): string {
+    return ACCENT_COLORS[accent][scheme];
+}
+
 export function createTheme(scheme: Scheme, accent: Accent): Theme {
-    return { ...NEUTRALS[scheme], scheme, accent: ACCENT_COLORS[accent][scheme] };
+    return { ...NEUTRALS[scheme], scheme, accent: accentColor(accent, scheme) };
 }
 
 /** The soft ground on which a tone's own colour stays readable. */

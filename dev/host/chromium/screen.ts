@@ -61,7 +61,11 @@ export class Screen {
         }
         const scale = width / view.clientWidth / PIXEL_RATIO;
         const clip = { x: view.pageX, y: view.pageY, width: view.clientWidth, height: view.clientHeight, scale };
-        const shot = await this.session.offer('Page.captureScreenshot', { format: 'jpeg', quality: 70, clip });
+        // Chromium scales the page for the shot, then puts back the size that it began with.
+        const shot = await this.inOrder.runExclusive(() =>
+            this.session.offer('Page.captureScreenshot', { format: 'jpeg', quality: 70, clip }),
+        );
+        this.resize(this.viewport);
         return shot && `data:image/jpeg;base64,${shot.data}`;
     }
 

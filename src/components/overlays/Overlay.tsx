@@ -2,6 +2,7 @@ import { Portal, PortalProvider } from '@gorhom/portal';
 import { createContext, type ReactElement, type ReactNode, useEffect, useReducer } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSystemBack } from '../../context/DeviceContext';
+import { ThemeContext, useTheme } from '../../context/ThemeContext';
 import { useProvided } from '../../context/useProvided';
 
 interface OverlayProps {
@@ -45,7 +46,8 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactElemen
                 aria-label={label}
                 onAccessibilityEscape={onClose}
                 style={StyleSheet.absoluteFill}>
-                {children}
+                {/* A portal's content is rendered at the host, where its own screen's theme would not reach it. */}
+                <ThemeContext value={useTheme()}>{children}</ThemeContext>
             </View>
         </Portal>
     );

@@ -4,12 +4,14 @@ import { openFrame } from '../frame';
 import { reportLongPresses } from '../gestures/longPress';
 import { reportNewWindowLinks } from '../gestures/newWindowLinks';
 import { reportPulls } from '../gestures/pullToRefresh';
+import { reportActivity } from '../reportActivity';
 import { reportIcon } from '../reportIcon';
 
 const frame = openFrame();
 
 hideElements(frame);
 collapseFrames(frame);
+reportActivity(frame);
 reportIcon(frame);
 reportLongPresses(frame);
 reportNewWindowLinks(frame);

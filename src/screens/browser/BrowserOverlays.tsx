@@ -4,6 +4,7 @@ import { overlay } from '../../store/overlay/slice';
 import { ReportSheet } from '../blocker/report/ReportSheet';
 import { TextSizeSheet } from '../pageTools/TextSizeSheet';
 import { MenuSheet } from './MenuSheet';
+import { SplitSheet } from './split/SplitSheet';
 
 /** Whichever sheet is open over the browser. */
 export function BrowserOverlays(): ReactElement | null {
@@ -21,6 +22,8 @@ export function BrowserOverlays(): ReactElement | null {
             return <ReportSheet onClose={close} />;
         case 'textSize':
             return <TextSizeSheet onClose={close} />;
+        case 'split':
+            return <SplitSheet onClose={close} />;
         case undefined:
             return null;
     }

@@ -8,21 +8,22 @@ import { NEW_TAB_URL } from '../../core/address/url';
 import { useAppDispatch, useAppSelector, useAttempt } from '../../hooks/useStore';
 import { selectShownUrl } from '../../store/pages/selectors';
 import { backStep } from '../../store/pages/thunks';
+import { selectIsIncognito } from '../../store/tabs/selectors';
 import { DiagnosisBar } from '../blocker/report/DiagnosisBar';
 import { FindBar } from '../pageTools/FindBar';
 import { PagePrompts } from '../prompts/PagePrompts';
+import { IncognitoLook } from '../tabs/IncognitoLook';
 import { AddressBar } from './AddressBar';
 import { BrowserOverlays } from './BrowserOverlays';
 import { PageLayer } from './PageLayer';
 import { Toolbar } from './Toolbar';
 
-/** The page, between the address bar and the toolbar. It stays mounted under every other screen. */
-export function BrowserScreen(): ReactElement {
+function Browser(): ReactElement {
     const theme = useTheme();
     const navigation = useNavigation();
     const dispatch = useAppDispatch();
     const attempt = useAttempt();
-    const isNewTab = useAppSelector(state => selectShownUrl(state) === NEW_TAB_URL);
+    const isNewTab = useAppSelector(state => selectShownUrl(state) === NEW_TAB_URL && !state.tabs.split);
     const isFinding = useAppSelector(state => state.pageSearch !== null);
 
     useSystemBack(() => {
@@ -48,6 +49,15 @@ export function BrowserScreen(): ReactElement {
             <BrowserOverlays />
             <PagePrompts />
         </SafeAreaView>
+    );
+}
+
+/** The page, between the address bar and the toolbar. It stays mounted under every other screen. */
+export function BrowserScreen(): ReactElement {
+    return (
+        <IncognitoLook isOn={useAppSelector(selectIsIncognito)}>
+            <Browser />
+        </IncognitoLook>
     );
 }
 

@@ -1,13 +1,17 @@
 import type { NavigationProp } from '@react-navigation/native';
 import type { IconName } from '../../constants/icons';
+import { isWebUrl } from '../../core/address/url';
 import { overlay } from '../../store/overlay/slice';
 import { selectPage } from '../../store/pages/selectors';
 import { backStep, goForward, goHome } from '../../store/pages/thunks';
 import { selectHasWebAddress, selectShowsSite } from '../../store/pageTools/selectors';
 import { findInPage, sharePage, toggleDesktopSite } from '../../store/pageTools/thunks';
 import { selectActiveSite } from '../../store/settings/selectors';
-import { selectIsIncognito } from '../../store/tabs/selectors';
-import { openTab } from '../../store/tabs/thunks';
+import { addShortcutToPage } from '../../store/shortcuts/thunks';
+import { selectActiveTab, selectIsIncognito } from '../../store/tabs/selectors';
+import { tabs } from '../../store/tabs/slice';
+import { openTab, photographShownTabs } from '../../store/tabs/thunks';
+import { closeActiveTab } from '../../store/tabs/undo';
 import type { Dispatch, Environment, State } from '../../store/types';
 import type { Routes } from '../routes';
 
@@ -41,9 +45,33 @@ const REGISTRY = {
     },
     home: { icon: 'home', run: ({ dispatch }) => dispatch(goHome()) },
     menu: { icon: 'menu', run: ({ dispatch }) => dispatch(overlay.actions.opened({ kind: 'menu' })) },
+    tabs: {
+        icon: 'tabs',
+        run({ dispatch, navigation }) {
+            dispatch(photographShownTabs());
+            navigation.navigate('Tabs');
+        },
+    },
     newTab: {
         icon: 'newTab',
         run: ({ state, dispatch }) => dispatch(openTab({ incognito: selectIsIncognito(state) })),
+    },
+    closeTab: {
+        icon: 'close',
+        isEnabled: state => state.tabs.activeId !== null,
+        run: ({ dispatch }) => dispatch(closeActiveTab()),
+    },
+    split: {
+        icon: 'split',
+        isEnabled: state => state.tabs.activeId !== null,
+        isActive: state => state.tabs.split !== null,
+        run: ({ state, dispatch }) =>
+            dispatch(state.tabs.split ? tabs.actions.splitChanged(null) : overlay.actions.opened({ kind: 'split' })),
+    },
+    shortcut: {
+        icon: 'shortcuts',
+        isEnabled: state => isWebUrl(selectActiveTab(state)?.url ?? ''),
+        run: ({ dispatch }) => dispatch(addShortcutToPage()),
     },
     incognito: { icon: 'incognito', run: ({ dispatch }) => dispatch(openTab({ incognito: true })) },
     share: { icon: 'share', isEnabled: selectHasWebAddress, run: ({ dispatch }) => dispatch(sharePage()) },

@@ -1,6 +1,7 @@
 import type { IconName } from '../../constants/icons';
 import { displayUrl } from '../../core/address/display';
 import { isWebUrl } from '../../core/address/url';
+import { idsOf } from '../../core/layout';
 import type { Tab } from '../../core/tabs/tab';
 import { copyText } from '../../store/notice/thunks';
 import { openInSplit } from '../../store/tabs/split';
@@ -91,3 +92,5 @@ export type LinkActionId = keyof typeof REGISTRY;
 
 /** Everything that the long-press menu can hold. Each is labelled by `browser.linkActions`. */
 export const LINK_ACTIONS: Record<LinkActionId, LinkAction> = REGISTRY;
+
+export const LINK_MENU_RULES = { all: idsOf(LINK_ACTIONS) };

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { Choice } from '../../components';
-import { knownIds } from '../../core/layout';
+import { laidOut } from '../../core/layout';
 import { useAppSelector } from '../../hooks/useStore';
-import { LINK_ACTIONS, type LinkTarget } from './linkActions';
+import { LINK_ACTIONS, LINK_MENU_RULES, type LinkTarget } from './linkActions';
 import { useRunAction } from './useAction';
 
 /** The user's long-press menu, less what does not apply to this target. */
@@ -11,7 +11,7 @@ export function useLinkChoices(target: LinkTarget): Choice[] {
     const runAction = useRunAction();
     const ids = useAppSelector(state => state.settings.linkMenu);
     const { tab } = target;
-    return knownIds(ids, LINK_ACTIONS).flatMap(id => {
+    return laidOut(ids, LINK_MENU_RULES).flatMap(id => {
         const { icon, subject, isOffered, run } = LINK_ACTIONS[id];
         const url = target[subject];
         if (!url || isOffered?.(url, tab) === false) {

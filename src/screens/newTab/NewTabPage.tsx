@@ -1,31 +1,51 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Card, Text, Tile } from '../../components';
+import { laidOut } from '../../core/layout';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectIsIncognito } from '../../store/tabs/selectors';
 import { CONTENT_WIDTH, PAGE_MARGIN, SPACE } from '../../theme/tokens';
-import { BlockingStatus } from '../blocker/BlockingStatus';
 import { AddressField } from '../browser/AddressField';
+import { IncognitoFacts } from './IncognitoFacts';
+import { SECTION_RULES, SECTIONS } from './sections';
+
+interface NewTabPageProps {
+    /** In split view the address bar takes the place of the search box. */
+    isInPane: boolean;
+}
+
+function ChosenSections(): ReactElement[] {
+    const ids = useAppSelector(state => state.settings.newTabSections);
+    return laidOut(ids, SECTION_RULES).map(id => {
+        const { Content } = SECTIONS[id];
+        return <Content key={id} />;
+    });
+}
 
 /** What a tab shows before it has a page. */
-export function NewTabPage(): ReactElement {
+export function NewTabPage({ isInPane }: NewTabPageProps): ReactElement {
     const { t } = useTranslation();
-    const navigation = useNavigation();
+    const isIncognito = useAppSelector(selectIsIncognito);
     return (
         <ScrollView
             keyboardShouldPersistTaps="handled"
             style={StyleSheet.absoluteFill}
             contentContainerStyle={styles.content}>
-            <View style={styles.brand}>
-                <Tile icon="logo" tone="accent" size={44} />
-                <Text role="heading" size="display" weight="bold">
-                    {t('common.appName')}
-                </Text>
-            </View>
-            <Card style={styles.search}>
-                <AddressField url="" />
-            </Card>
-            <BlockingStatus onPress={() => navigation.navigate('Blocker')} />
+            {!isInPane && (
+                <>
+                    <View style={styles.brand}>
+                        <Tile icon={isIncognito ? 'incognito' : 'logo'} tone="accent" size={44} />
+                        <Text role="heading" size="display" weight="bold">
+                            {t(isIncognito ? 'tabs.incognito.title' : 'common.appName')}
+                        </Text>
+                    </View>
+                    <Card style={styles.search}>
+                        <AddressField url="" />
+                    </Card>
+                </>
+            )}
+            {isIncognito ? <IncognitoFacts /> : <ChosenSections />}
         </ScrollView>
     );
 }

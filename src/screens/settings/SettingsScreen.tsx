@@ -6,6 +6,7 @@ import { BlockingStatus } from '../blocker/BlockingStatus';
 import { AboutSection } from '../licences/AboutSection';
 import { AppearanceSection } from './AppearanceSection';
 import { GeneralSection } from './GeneralSection';
+import { LayoutSection } from './LayoutSection';
 
 /** The way in to everything that can be set. */
 export function SettingsScreen(): ReactElement {
@@ -26,6 +27,7 @@ export function SettingsScreen(): ReactElement {
             </Section>
             <GeneralSection />
             <AppearanceSection />
+            <LayoutSection />
             <AboutSection />
         </Screen>
     );

@@ -1,7 +1,8 @@
 import { destinationOf } from '../../core/address/input';
 import { BLANK_URL, NEW_TAB_URL } from '../../core/address/url';
 import { selectActiveTab, selectTab } from '../tabs/selectors';
-import { closeTabs, openTab } from '../tabs/thunks';
+import { openTab, wakeTab } from '../tabs/thunks';
+import { closeActiveTab } from '../tabs/undo';
 import type { State, Thunk } from '../types';
 import { selectPage, selectShownUrl } from './selectors';
 import { pages } from './slice';
@@ -35,8 +36,12 @@ export function goHome(): Thunk<Promise<void>> {
 export function reload(): Thunk<Promise<void>> {
     return async (dispatch, getState, { runtime }) => {
         const { failure } = selectPage(getState());
-        const tabId = getState().tabs.activeId;
-        await (failure ? dispatch(openUrl(failure.url)) : tabId && runtime.web.port.commands.reload(tabId));
+        const tab = selectActiveTab(getState());
+        if (failure?.reason === 'crashed' && failure.url === tab?.url) {
+            await dispatch(wakeTab(tab.id));
+        } else {
+            await (failure ? dispatch(openUrl(failure.url)) : tab && runtime.web.port.commands.reload(tab.id));
+        }
     };
 }
 
@@ -67,5 +72,5 @@ export function backStep(state: State): Thunk<unknown> | null {
     if (canGoBack) {
         return (_dispatch, _getState, { runtime }) => runtime.web.port.commands.goBack(tab.id);
     }
-    return selectTab(state, tab.openerId) ? closeTabs([tab.id]) : null;
+    return selectTab(state, tab.openerId) ? closeActiveTab() : null;
 }

@@ -1,14 +1,36 @@
 import { createEntityAdapter, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { type Split, splitShowing } from '../../core/tabs/split';
-import type { Tab } from '../../core/tabs/tab';
+import type { Tab, TabGroup } from '../../core/tabs/tab';
+
+function byPosition(a: Tab | TabGroup, b: Tab | TabGroup): number {
+    return a.position - b.position;
+}
 
 export const tabsAdapter = createEntityAdapter<Tab>();
+export const groupsAdapter = createEntityAdapter<TabGroup>({ sortComparer: byPosition });
+
+export const tabGroups = createSlice({
+    name: 'tabGroups',
+    initialState: groupsAdapter.getInitialState(),
+    reducers: { loaded: groupsAdapter.setAll, saved: groupsAdapter.setMany, removed: groupsAdapter.removeMany },
+});
 
 export const tabs = createSlice({
     name: 'tabs',
     initialState: tabsAdapter.getInitialState({ activeId: null as string | null, split: null as Split | null }),
     reducers: {
-        restored: tabsAdapter.setAll,
+        /** It builds the state outright: through a draft, each of hundreds of tabs would slow the start. */
+        loaded: (_, { payload }: PayloadAction<Tab[]>) => ({
+            ids: payload.map(tab => tab.id),
+            entities: Object.fromEntries(payload.map(tab => [tab.id, tab])),
+            activeId: null,
+            split: null,
+        }),
+        reopened(state, { payload }: PayloadAction<Tab[]>) {
+            tabsAdapter.addMany(state, payload);
+            const inOrder = Object.values(state.entities).sort(byPosition);
+            state.ids = inOrder.map(tab => tab.id);
+        },
         added: tabsAdapter.addOne,
         changed: tabsAdapter.updateOne,
         activated(state, { payload: { id, at } }: PayloadAction<{ id: string; at: number }>) {
@@ -17,7 +39,7 @@ export const tabs = createSlice({
             const fitsSplit = split && entities[split[0]].incognito === entities[id].incognito;
             state.split = fitsSplit ? splitShowing(split, activeId, id) : null;
             state.activeId = id;
-            tabsAdapter.updateOne(state, { id, changes: { lastActive: at } });
+            entities[id].lastActive = at;
         },
         splitChanged(state, { payload }: PayloadAction<Split | null>) {
             state.split = payload;
@@ -32,4 +54,10 @@ export const tabs = createSlice({
             }
         },
     },
+    extraReducers: builder =>
+        builder.addCase(tabGroups.actions.removed, (state, { payload: ids }) => {
+            Object.values(state.entities)
+                .filter(tab => tab.groupId !== null && ids.includes(tab.groupId))
+                .forEach(tab => (tab.groupId = null));
+        }),
 });

@@ -24,6 +24,15 @@ export function openInSplit(given: NewTab = {}): Thunk {
     };
 }
 
+export function focusPane(id: string): Thunk {
+    return (dispatch, getState) => {
+        const { split, activeId } = getState().tabs;
+        if (id !== activeId && split?.includes(id)) {
+            dispatch(activateTab(id));
+        }
+    };
+}
+
 /** The pane's tab stays open, and the other takes the whole screen. */
 export function closePane(id: string): Thunk {
     return (dispatch, getState) => {

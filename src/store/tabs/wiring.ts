@@ -1,12 +1,11 @@
 import { BLANK_URL, NEW_TAB_URL } from '../../core/address/url';
 import { TITLE_LIMIT } from '../../core/tabs/tab';
-import { attempt } from '../notice/thunks';
 import type { Wiring } from '../types';
-import { selectActiveTab, selectTab, selectTabs } from './selectors';
+import { keepStored } from './keepStored';
+import { selectTab } from './selectors';
+import { outliveRenderers, putIdleTabsToSleep } from './sleep';
 import { tabs } from './slice';
 import { closeTabs, openTab } from './thunks';
-
-const STATE_SAVE_DELAY_MS = 500;
 
 function followPages({ runtime, dispatch, getState }: Wiring): void {
     const { port, pages, popups } = runtime.web;
@@ -33,39 +32,9 @@ function followPages({ runtime, dispatch, getState }: Wiring): void {
     });
 }
 
-function keepStored({ runtime, storage, services, dispatch, getState, listen }: Wiring): void {
-    listen({
-        predicate: (action, now, before) => now.tabs !== before.tabs && !tabs.actions.restored.match(action),
-        async effect(_, { getOriginalState }) {
-            const [now, before] = [getState(), getOriginalState()];
-            const active = selectActiveTab(now);
-            await Promise.all([
-                storage.tabs.save(
-                    selectTabs(now).filter(tab => tab !== selectTab(before, tab.id)),
-                    before.tabs.ids.filter(id => !selectTab(now, id)),
-                ),
-                active && active.id !== before.tabs.activeId && storage.tabs.saveActive(active),
-            ]);
-        },
-    });
-
-    const unsaved = new Set<string>();
-    async function saveState(tabId: string): Promise<void> {
-        unsaved.delete(tabId);
-        const state = await runtime.web.port.commands.saveState(tabId);
-        if (state !== null) {
-            await storage.tabs.saveState(tabId, state);
-        }
-    }
-    runtime.web.port.on('historyChanged', ({ tabId }) => {
-        if (!unsaved.has(tabId) && selectTab(getState(), tabId)?.incognito === false) {
-            unsaved.add(tabId);
-            services.scheduler.after(STATE_SAVE_DELAY_MS, () => dispatch(attempt(() => saveState(tabId))));
-        }
-    });
-}
-
 export function wireTabs(wiring: Wiring): void {
     followPages(wiring);
     keepStored(wiring);
+    outliveRenderers(wiring);
+    putIdleTabsToSleep(wiring);
 }

@@ -1,0 +1,29 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { StatusBar, StyleSheet, View } from 'react-native';
+import { ThemeContext, useTheme } from '../../context/ThemeContext';
+import { INCOGNITO_THEME } from '../../theme/palette';
+
+interface IncognitoLookProps {
+    isOn: boolean;
+    children: ReactNode;
+}
+
+/** Gives a screen, with its sheets and dialogs, the colours that only incognito has. */
+export function IncognitoLook({ isOn, children }: IncognitoLookProps): ReactElement {
+    const chosen = useTheme();
+    const isFocused = useIsFocused();
+    const theme = isOn ? INCOGNITO_THEME : chosen;
+    return (
+        <ThemeContext value={theme}>
+            {isOn && isFocused && <StatusBar barStyle="light-content" />}
+            <View collapsable={false} style={[styles.fill, { backgroundColor: theme.page }]}>
+                {children}
+            </View>
+        </ThemeContext>
+    );
+}
+
+const styles = StyleSheet.create({
+    fill: { flex: 1 },
+});
