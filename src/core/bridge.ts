@@ -1,5 +1,4 @@
-import type { Hiding } from './filters/cosmetic/matcher';
-import type { NameTable } from './filters/cosmetic/nameTable';
+import type { CosmeticUpdate, RunProcedures } from './filters/cosmetic/protocol';
 
 /** The object that the web view puts into each frame. The Kotlin and Objective-C sides spell it too. */
 export const BRIDGE_NAME = 'winnowBridge';
@@ -27,21 +26,10 @@ export interface BridgePush {
     payload: unknown;
 }
 
-export interface Versioned<Value> {
-    version: number;
-    value: Value;
-}
-
-/** A frame's cosmetic data. A part is left out where the frame has it already. */
-export interface CosmeticUpdate {
-    /** Null where blocking is off. */
-    hiding?: Versioned<Hiding> | null;
-    names?: Versioned<NameTable[]>;
-}
-
 /** What can be handed off at document start, by feature. */
 export interface Handoffs {
     cosmetics: CosmeticUpdate;
+    procedures: RunProcedures;
 }
 
 /** A bundled page script, called with its one JSON argument, which it knows as `INPUT`. */

@@ -2,7 +2,7 @@ import type { Defaults } from '../constants/defaults';
 import type { Services } from '../services';
 import type { Storage } from '../storage';
 import { Blocker, platformOf } from './blocker/blocker';
-import { serveCosmetics } from './blocker/cosmetics';
+import { Cosmetics } from './blocker/cosmetics';
 import { CustomRules } from './blocker/customRules';
 import { listCompiler } from './blocker/listCompiler';
 import { FilterLists } from './blocker/lists';
@@ -28,6 +28,7 @@ export interface Runtime {
     catchUp(): Promise<void>;
     activity: Activity;
     blocker: Blocker;
+    cosmetics: Cosmetics;
     customRules: CustomRules;
     keepsakes: Keepsakes;
     lists: FilterLists;
@@ -55,7 +56,7 @@ export function createRuntime(services: Services, storage: Storage, defaults: De
 
     const reports = new Reports(web.pages, services.scheduler);
     const blocker = new Blocker(web, lists, reports, settings, sites);
-    serveCosmetics(web, blocker);
+    const cosmetics = new Cosmetics(web, blocker, services);
     web.port.answer('request', request => {
         const page = request.tabId === null ? undefined : web.pages.get(request.tabId);
         if (request.tabId !== null && !page) {
@@ -75,6 +76,7 @@ export function createRuntime(services: Services, storage: Storage, defaults: De
         },
         activity: new Activity(web),
         blocker,
+        cosmetics,
         customRules,
         keepsakes: new Keepsakes(web, storage.tabs),
         lists,

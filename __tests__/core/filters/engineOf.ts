@@ -1,5 +1,6 @@
 import { compileList } from '../../../src/core/filters/compileList';
 import { FilterEngine } from '../../../src/core/filters/engine';
+import { hostOfNormalised } from '../../../src/core/filters/hosts';
 import { fromSections, toSections } from '../../../src/core/filters/snapshot';
 import { finish } from '../../../src/core/work';
 
@@ -11,4 +12,10 @@ export function engineOf(...texts) {
     return new FilterEngine(
         texts.map((text, i) => ({ id: `list ${i}`, snapshot: fromSections(toSections(compile(text).snapshot)) })),
     );
+}
+
+/** The cosmetic rules and scriptlets of a frame. */
+export function rulesFor(engine, url, topUrl = url) {
+    const place = { host: hostOfNormalised(url), topHost: hostOfNormalised(topUrl) };
+    return engine.cosmetic.rulesFor({ ...place, ...engine.hidingSwitches(url) });
 }

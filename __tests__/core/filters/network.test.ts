@@ -1,4 +1,4 @@
-import { compile, engineOf } from './engineOf';
+import { compile, engineOf, rulesFor } from './engineOf';
 
 const PAGE = 'https://www.site.co.uk/';
 
@@ -79,8 +79,8 @@ test.each([
             ruleCount,
             skipped,
             engine.match('https://a.example/', PAGE, 'font'),
-            engine.hidingFor(PAGE),
-            engine.nameTables(),
+            rulesFor(engine, PAGE).hiding,
+            engine.cosmetic.nameTables(),
         ];
     };
     expect(resultsOf(resave(clean))).toEqual(resultsOf(clean));

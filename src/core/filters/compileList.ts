@@ -66,7 +66,8 @@ class ListReader {
             this.title ??= TITLE.exec(line)?.[1] ?? null;
             return;
         }
-        const cosmetic = line.includes('#') || line.includes('$$') ? parseCosmeticRule(line) : null;
+        const cosmetic =
+            line.includes('#') || line.includes('$$') ? parseCosmeticRule(line, this.options.trusted) : null;
         if (cosmetic === null || typeof cosmetic === 'string') {
             this.count(cosmetic ?? this.network.add(line), i);
         } else {

@@ -1,6 +1,4 @@
-import { CosmeticMatcher, type Hiding } from './cosmetic/matcher';
-import type { NameTable } from './cosmetic/nameTable';
-import { hostOfNormalised } from './hosts';
+import { CosmeticMatcher, type HidingSwitches } from './cosmetic/matcher';
 import type { Verdict } from './network/candidate';
 import { NetworkMatcher } from './network/matcher';
 import type { RequestType } from './requestTypes';
@@ -9,7 +7,7 @@ import type { ActiveList } from './snapshot';
 /** Answers for a fixed set of compiled lists. It is cheap to make, so a change of lists makes a new one. */
 export class FilterEngine {
     private readonly network: NetworkMatcher;
-    private readonly cosmetic: CosmeticMatcher;
+    readonly cosmetic: CosmeticMatcher;
 
     /** `leftOut` holds rules that are not to apply, spelt as verdicts spell them. */
     constructor(
@@ -17,7 +15,7 @@ export class FilterEngine {
         readonly leftOut: ReadonlySet<string> = new Set(),
     ) {
         this.network = new NetworkMatcher(lists, leftOut);
-        this.cosmetic = new CosmeticMatcher(lists);
+        this.cosmetic = new CosmeticMatcher(lists, leftOut);
     }
 
     /** The rule that blocks or allows a request, or null if none speaks of it. */
@@ -25,14 +23,10 @@ export class FilterEngine {
         return this.network.match(url, frameUrl, type);
     }
 
-    hidingFor(frameUrl: string): Hiding {
-        return this.cosmetic.hidingFor(hostOfNormalised(frameUrl), {
+    hidingSwitches(frameUrl: string): HidingSwitches {
+        return {
             generic: this.match(frameUrl, frameUrl, 'generichide') === null,
             specific: this.match(frameUrl, frameUrl, 'specifichide') === null,
-        });
-    }
-
-    nameTables(): NameTable[] {
-        return this.cosmetic.nameTables();
+        };
     }
 }

@@ -1,5 +1,6 @@
 /** Why a line was skipped. */
-export type Problem = 'option' | 'domain' | 'pattern' | 'selector' | 'unsupported' | 'tooLong';
+export type Problem =
+    'option' | 'domain' | 'pattern' | 'selector' | 'scriptlet' | 'untrusted' | 'unsupported' | 'tooLong';
 
 export interface SkippedLine {
     /** Counted from 1. */

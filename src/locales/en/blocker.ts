@@ -50,6 +50,8 @@ export const blocker = {
         domain: 'One of the sites is not a valid host name.',
         pattern: 'The address pattern is not valid, or matches everything.',
         selector: 'The selector is not valid.',
+        scriptlet: 'The scriptlet, or one of its arguments, is unknown.',
+        untrusted: 'Only a trusted list may use this scriptlet.',
         unsupported: 'This kind of rule is not supported.',
         tooLong: 'The line is too long.',
     },

@@ -1,43 +1,47 @@
-import type { CosmeticUpdate } from '../../core/bridge';
-import { hasName } from '../../core/filters/cosmetic/nameTable';
+import type { CosmeticUpdate, RunProcedures, Tally } from '../../core/filters/cosmetic/protocol';
 import type { Frame } from '../frame';
-import { HidingSheet } from './hidingSheet';
-import { surveyNames } from './survey';
+import { runLate } from '../scriptlets/scriptElements';
+import { type AppliedHiding, applyHiding } from './applyHiding';
 
-/** Applies the `##` rules to this frame. */
+/** Keeps this frame's cosmetic rules in step with the app's, and says on request what they have done. */
 export function hideElements({ bridge, onHandoff, onStart }: Frame): void {
-    const sheet = new HidingSheet();
     const data: CosmeticUpdate = {};
-    let stopSurvey: (() => void) | undefined;
+    let runProcedures: RunProcedures | undefined;
+    let applied: AppliedHiding | undefined;
 
     function apply(): void {
-        stopSurvey?.();
-        sheet.clear();
-        if (!data.hiding) {
-            return;
-        }
-        const { selectors, usesNames, exceptNames } = data.hiding.value;
-        const tables = (usesNames && data.names?.value) || [];
-        sheet.hide(selectors);
-        stopSurvey = surveyNames(names =>
-            sheet.hide(names.filter(name => tables.some(table => hasName(table, name)) && !exceptNames.includes(name))),
-        );
+        applied?.undo();
+        applied = data.hiding ? applyHiding(data.hiding.value, data.names?.value ?? [], runProcedures) : undefined;
     }
 
     /** Says what this frame has, and applies whatever it has missed. */
     async function sync(): Promise<void> {
-        const versions = { hiding: data.hiding?.version ?? null, names: data.names?.version ?? null };
-        const update = await bridge.call<CosmeticUpdate>('cosmetics.sync', versions);
+        const { lateScript, ...update } = await bridge.call<CosmeticUpdate>('cosmetics.sync', {
+            hiding: data.hiding?.version ?? null,
+            names: data.names?.version ?? null,
+            scriptlets: data.scriptlets ?? [],
+        });
         if ('hiding' in update || 'names' in update) {
             Object.assign(data, update);
             apply();
         }
+        if (lateScript) {
+            runLate(lateScript);
+        }
+    }
+
+    function tally(): Tally {
+        const scriptlets = (data.scriptlets ?? []).map((key): Tally[0] => [key, 1]);
+        return [...scriptlets, ...(applied?.tally() ?? [])].filter(([, count]) => count > 0);
     }
 
     onHandoff('cosmetics', update => Object.assign(data, update));
+    onHandoff('procedures', run => (runProcedures = run));
     onStart(() => {
         apply();
-        void sync();
+        // One at a time, or a second would ask for the scriptlets that the first is about to run.
+        let syncing = sync();
+        bridge.listen('cosmetics.changed', () => (syncing = syncing.then(sync, sync)));
     });
-    bridge.listen('cosmetics.changed', sync);
+    bridge.listen('cosmetics.poll', poll => bridge.call('cosmetics.tally', { poll, tally: tally() }));
 }

@@ -1,4 +1,4 @@
-import { collapseFrames } from '../cosmetics/collapseFrames';
+import { collapseBlocked } from '../cosmetics/collapseBlocked';
 import { hideElements } from '../cosmetics/hideElements';
 import { openFrame } from '../frame';
 import { reportLongPresses } from '../gestures/longPress';
@@ -10,7 +10,7 @@ import { reportIcon } from '../reportIcon';
 const frame = openFrame();
 
 hideElements(frame);
-collapseFrames(frame);
+collapseBlocked(frame);
 reportActivity(frame);
 reportIcon(frame);
 reportLongPresses(frame);

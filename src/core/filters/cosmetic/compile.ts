@@ -9,7 +9,7 @@ export interface CosmeticSections {
     genericNames: string;
     /** The other selectors that apply everywhere. */
     genericSelectors: string;
-    /** Rules that name no site to apply on, but are exceptions or leave some sites out. */
+    /** All else that cannot be filed under a site. */
     genericRules: string;
     bySite: RuleTable;
 }
@@ -26,15 +26,16 @@ export class CosmeticCompiler {
         this.names[bucketOf(name)].push(name);
     }
 
-    add({ scope: { only, except }, isException, selector }: CosmeticRule): void {
-        const hosts = except.length > 0 ? only.concat(except.map(name => `~${name}`)) : only;
-        const text = hosts.join(',') + (isException ? '#@#' : '##') + selector;
-        if (only.length > 0) {
-            this.bySite.addUnderHosts(text, only, 0);
-        } else if (isException || except.length > 0) {
-            this.rules.push(text);
+    add({ scope, isException, text, effect }: CosmeticRule): void {
+        const { only, except } = scope;
+        const hosts = (except.length > 0 ? only.concat(except.map(name => `~${name}`)) : only).join(',');
+        // A host that is given as a /regex/ cannot be looked up.
+        if (only.length > 0 && !hosts.includes('/')) {
+            this.bySite.addUnderHosts(hosts + text, only, 0);
+        } else if (hosts === '' && !isException && effect.kind === 'hide') {
+            this.selectors.push(effect.selector);
         } else {
-            this.selectors.push(selector);
+            this.rules.push((hosts || '*') + text);
         }
     }
 

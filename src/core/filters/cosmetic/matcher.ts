@@ -1,51 +1,132 @@
 import { isInScope, namesOf } from '../hosts';
-import { rulesUnderHost } from '../ruleTable';
+import { rulesUnder } from '../ruleTable';
+import type { ScriptletCall } from '../scriptlets/parse';
 import { type ActiveList, linesOf } from '../snapshot';
-import type { NameTable } from './nameTable';
-import { type CosmeticRule, parseCosmeticRule } from './rule';
+import { type Effect, keyOf } from './effect';
+import { hasName, type NameTable } from './nameTable';
+import type { Hiding } from './protocol';
+import { AND_ITS_FRAMES, type CosmeticRule, parseCosmeticRule } from './rule';
 
-/** What one frame hides. */
-export interface Hiding {
-    selectors: string[];
-    /** Whether the name tables apply, and which of their names do not. */
-    usesNames: boolean;
-    exceptNames: string[];
-}
-
+/** What `generichide`, `specifichide` and `elemhide` have left on. */
 export interface HidingSwitches {
     generic: boolean;
     specific: boolean;
 }
 
-function parseAll(texts: string[]): CosmeticRule[] {
-    return texts.map(parseCosmeticRule).filter(rule => rule !== null && typeof rule !== 'string');
+export interface FramePlace extends HidingSwitches {
+    /** Empty for a frame with no origin of its own. */
+    host: string;
+    topHost: string;
 }
 
-/** Finds the cosmetic rules for a host, across all lists. */
+export interface RuleSource {
+    rule: string;
+    listId: string;
+}
+
+/** All that applies to one frame. */
+export interface FrameRules {
+    hiding: Hiding;
+    scriptlets: Map<string, ScriptletCall[]>;
+    /** The rule behind a key that the frame reports, if there is one. */
+    sourceOf(key: string): RuleSource | undefined;
+}
+
+type ListedRule = CosmeticRule & RuleSource;
+
+const CONTINUES_HOST = /[^,#]/;
+const ALL_SCRIPTLETS = keyOf({ kind: 'scriptlets', calls: [] });
+
+function listed(rule: string, listId: string): ListedRule[] {
+    // Trust was settled when the list was compiled.
+    const parsed = parseCosmeticRule(rule, true);
+    return parsed === null || typeof parsed === 'string' ? [] : [{ ...parsed, rule, listId }];
+}
+
+/** A rule can name a thousand sites. Only the one that it was found by is read, and those that it leaves out. */
+function filedUnder({ id, snapshot }: ActiveList, name: string, names: string[]): ListedRule[] {
+    return rulesUnder(snapshot.bySite, name, CONTINUES_HOST).flatMap(line => {
+        const marker = line.indexOf('#');
+        const except = line.slice(0, marker).split(',~').slice(1);
+        return isInScope({ only: [], except }, names) ? listed(name + line.slice(marker), id) : [];
+    });
+}
+
+/** Finds the cosmetic rules and scriptlets for a frame, across all lists. */
 export class CosmeticMatcher {
-    private readonly lists: ActiveList[];
-    private genericRules: CosmeticRule[] | null = null;
+    private genericRules: ListedRule[] | null = null;
+    private tables: NameTable[] | null = null;
 
-    constructor(lists: ActiveList[]) {
-        this.lists = lists;
-    }
+    constructor(
+        private readonly lists: ActiveList[],
+        private readonly leftOut: ReadonlySet<string>,
+    ) {}
 
+    /** One for each list, in their order. */
     nameTables(): NameTable[] {
-        return this.lists.map(list => linesOf(list.snapshot.genericNames)).filter(table => table.length > 0);
+        this.tables ??= this.lists.map(list => linesOf(list.snapshot.genericNames));
+        return this.tables;
     }
 
-    hidingFor(host: string, { generic, specific }: HidingSwitches): Hiding {
-        const names = namesOf(host);
-        this.genericRules ??= parseAll(this.lists.flatMap(list => linesOf(list.snapshot.genericRules)));
-        const filed = this.lists.flatMap(list => names.flatMap(name => rulesUnderHost(list.snapshot.bySite, name)));
-        const rules = [...this.genericRules, ...parseAll(filed)].filter(rule => isInScope(rule.scope, names));
+    rulesFor(place: FramePlace): FrameRules {
+        const rules = this.rulesInScope(place);
+        // Leaving a rule out has to silence its twins in other lists too, or nothing would change.
+        const silencers = [...rules.filter(rule => rule.isException), ...[...this.leftOut].flatMap(r => listed(r, ''))];
+        const silenced = new Set(silencers.map(rule => keyOf(rule.effect)));
+        const isSwitchedOn = ({ effect, scope }: ListedRule): boolean =>
+            effect.kind === 'scriptlets'
+                ? !silenced.has(ALL_SCRIPTLETS)
+                : place[scope.only.length > 0 ? 'specific' : 'generic'];
 
-        const selectors = new Set(generic ? this.lists.flatMap(list => linesOf(list.snapshot.genericSelectors)) : []);
-        rules
-            .filter(rule => !rule.isException && (rule.scope.only.length > 0 ? specific : generic))
-            .forEach(rule => selectors.add(rule.selector));
-        const excepted = rules.filter(rule => rule.isException).map(rule => rule.selector);
-        excepted.forEach(selector => selectors.delete(selector));
-        return { selectors: Array.from(selectors), usesNames: generic, exceptNames: excepted };
+        const inForce = new Map(rules.filter(isSwitchedOn).map(rule => [keyOf(rule.effect), rule]));
+        silenced.forEach(key => inForce.delete(key));
+        const everywhere = place.generic ? this.lists.flatMap(list => linesOf(list.snapshot.genericSelectors)) : [];
+        const frame: FrameRules = {
+            hiding: {
+                selectors: everywhere.filter(selector => !silenced.has(selector)),
+                styles: [],
+                procedures: [],
+                usesNames: place.generic,
+                exceptNames: silencers.flatMap(({ effect }) => (effect.kind === 'hide' ? effect.selector : [])),
+            },
+            scriptlets: new Map(),
+            sourceOf: key => inForce.get(key) ?? (place.generic && !silenced.has(key) ? this.generic(key) : undefined),
+        };
+        inForce.forEach(({ effect }, key) => addEffect(frame, key, effect));
+        return frame;
+    }
+
+    private rulesInScope({ host, topHost }: FramePlace): ListedRule[] {
+        const own = host ? namesOf(host) : [];
+        const above = host ? [...new Set([...own, ...namesOf(topHost)])] : [];
+        const names = [...own, ...above.map(name => name + AND_ITS_FRAMES)];
+        this.genericRules ??= this.lists.flatMap(({ id, snapshot }) =>
+            linesOf(snapshot.genericRules).flatMap(line => listed(line, id)),
+        );
+        return [
+            ...this.genericRules.filter(rule => isInScope(rule.scope, names)),
+            ...this.lists.flatMap(list => names.flatMap(name => filedUnder(list, name, names))),
+        ];
+    }
+
+    private generic(selector: string): RuleSource | undefined {
+        const list = this.lists.find(
+            ({ snapshot }, i) =>
+                hasName(this.nameTables()[i], selector) ||
+                `\n${snapshot.genericSelectors}\n`.includes(`\n${selector}\n`),
+        );
+        return list && /^.+$/.test(selector) ? { rule: `##${selector}`, listId: list.id } : undefined;
+    }
+}
+
+function addEffect({ hiding, scriptlets }: FrameRules, key: string, effect: Effect): void {
+    if (effect.kind === 'hide') {
+        hiding.selectors.push(effect.selector);
+    } else if (effect.kind === 'style') {
+        hiding.styles.push({ key, selector: effect.selector, style: effect.style });
+    } else if (effect.kind === 'procedure') {
+        hiding.procedures.push({ key, ...effect.procedure });
+    } else {
+        scriptlets.set(key, effect.calls);
     }
 }

@@ -13,5 +13,5 @@ export function bucketOf(name: string): number {
 
 /** `name` is `.class` or `#id`. */
 export function hasName(table: NameTable, name: string): boolean {
-    return !name.includes(' ') && table[bucketOf(name)].includes(` ${name} `);
+    return table[bucketOf(name)]?.includes(` ${name} `) === true && !name.includes(' ');
 }

@@ -11,12 +11,17 @@ const BREAKS_OUT = /[{};@"'\\]|\/\*/;
 
 const CSS_PSEUDO_CLASS = new RegExp(
     '^(not|is|where|has|root|scope|empty|link|any-link|visited|hover|active|focus(-within|-visible)?|target|lang|dir|' +
-        'checked|disabled|enabled|defined|(first|last|only|nth|nth-last)-(child|of-type))$',
+        'checked|disabled|enabled|defined|open|modal|required|(in)?valid|placeholder-shown|' +
+        '(first|last|only|nth|nth-last)-(child|of-type))$',
 );
+
+export function isPlainSelector(selector: string): boolean {
+    return PLAIN.test(selector);
+}
 
 /** Why a selector cannot go into a style sheet, or null if it can. */
 export function selectorProblem(selector: string): Problem | null {
-    if (PLAIN.test(selector)) {
+    if (isPlainSelector(selector)) {
         return null;
     }
     try {
