@@ -1,5 +1,6 @@
 import { decode, encode, ExtensionCodec } from '@msgpack/msgpack';
 import type { Crypto } from '../src/services/crypto';
+import type { Files } from '../src/services/files';
 import type { HttpBody, HttpHead, HttpRequest } from '../src/services/http';
 import type { Database, KeyValues } from '../src/services/storage';
 import type { PageViewProps, WebViewCapabilities, WebViewCommands } from '../src/services/webView';
@@ -29,6 +30,7 @@ export interface HostApi {
     commands: WebViewCommands;
     crypto: Omit<Crypto, 'randomHex'>;
     database: ByHandle<Database>;
+    files: Omit<Files, 'pickFolder'>;
     http: ByHandle<HttpBody & { send(request: HttpRequest): HttpHead }>;
     keyValues: KeyValues;
     network: { setOnline(isOnline: boolean): Promise<void> };

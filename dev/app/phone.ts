@@ -2,11 +2,16 @@ import { createNanoEvents } from 'nanoevents';
 import { Watched } from '../../src/runtime/watched';
 import type { Connection } from '../../src/services/network';
 import type { SystemPermission } from '../../src/services/permissions';
+import type { Battery } from '../../src/services/power';
 import type { Handover } from '../../src/services/shell';
 import type { Unsubscribe } from '../../src/services/subscription';
 
 export interface Conditions {
     connection: Connection;
+    battery: Battery;
+    isNearlyFull: boolean;
+    /** The text of the foreground service's notification, while there is one. */
+    notification: string;
     inForeground: boolean;
     isRotated: boolean;
     /** Whether the link to the host is up. */
@@ -31,6 +36,9 @@ export class Phone {
     readonly backListeners = new Set<() => boolean>();
     readonly conditions = new Watched<Conditions>({
         connection: 'unmetered',
+        battery: { percent: 80, isPluggedIn: false },
+        isNearlyFull: false,
+        notification: '',
         inForeground: true,
         isRotated: false,
         isConnected: true,

@@ -4,6 +4,7 @@ import type { AppFunctions, HostApi } from '../protocol';
 import { createCommands } from './chromium/commands';
 import { Engine } from './chromium/engine';
 import { nodeCrypto } from './crypto';
+import { createFiles } from './files';
 import { NodeHttp } from './http';
 import { createKeyValues } from './keyValues';
 import { chromiumReachFlags, type Reach } from './reach';
@@ -63,6 +64,7 @@ export class AppRun {
                 transact: (name, statements) => sqlite.open(name).transact(statements),
                 destroy: name => sqlite.open(name).destroy(),
             },
+            files: createFiles(folder),
             http: httpByHandle(http),
             keyValues: createKeyValues(sqlite.open('key-values.db')),
             network: {

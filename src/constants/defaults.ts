@@ -42,6 +42,7 @@ export const DEFAULTS: Defaults = {
             'copyLink',
             'shareLink',
             'downloadLink',
+            'saveImage',
             'openImage',
             'copyImageAddress',
             'shareImage',
@@ -49,6 +50,10 @@ export const DEFAULTS: Defaults = {
         newTabSections: ['shortcuts', 'bookmarks', 'blocked'],
         newTabTiles: [],
         blockingEnabled: true,
+        downloadFolder: null,
+        downloadConnections: 4,
+        wifiOnly: false,
+        lowBatteryPct: 15,
     },
     lists: Object.values(LIST_CATALOGUE).filter(list => list.enabled),
 };

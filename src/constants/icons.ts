@@ -19,7 +19,9 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ExternalLink from 'lucide-react-native/icons/external-link';
+import FileArchive from 'lucide-react-native/icons/file-archive';
 import FileText from 'lucide-react-native/icons/file-text';
+import Film from 'lucide-react-native/icons/film';
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
@@ -43,6 +45,8 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Mic from 'lucide-react-native/icons/mic';
 import Minus from 'lucide-react-native/icons/minus';
 import Monitor from 'lucide-react-native/icons/monitor';
+import Music from 'lucide-react-native/icons/music';
+import Network from 'lucide-react-native/icons/network';
 import Palette from 'lucide-react-native/icons/palette';
 import PanelBottom from 'lucide-react-native/icons/panel-bottom';
 import Pause from 'lucide-react-native/icons/pause';
@@ -81,6 +85,7 @@ export const ICONS = {
     add: Plus,
     alert: TriangleAlert,
     appearance: Palette,
+    archive: FileArchive,
     assistant: Sparkles,
     back: ChevronLeft,
     backgroundTab: CopyPlus,
@@ -92,6 +97,7 @@ export const ICONS = {
     check: Check,
     close: X,
     code: Code,
+    connections: Network,
     cookie: Cookie,
     copy: Copy,
     delete: Trash,
@@ -121,7 +127,9 @@ export const ICONS = {
     logo: Wind,
     menu: Menu,
     microphone: Mic,
+    minus: Minus,
     more: Ellipsis,
+    music: Music,
     newTab: SquarePlus,
     offline: WifiOff,
     pause: Pause,
@@ -155,6 +163,7 @@ export const ICONS = {
     up: ChevronUp,
     update: RefreshCw,
     upload: Upload,
+    video: Film,
     wifi: Wifi,
 };
 

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { DOWNLOAD_SETTINGS } from './downloads/rules';
 
 export const THEME_MODES = ['system', 'light', 'dark'] as const;
 export const ACCENTS = ['teal', 'blue', 'violet', 'rose', 'orange', 'slate'] as const;
@@ -30,6 +31,7 @@ export const SettingsSchema = v.object({
     newTabSections: v.array(v.string()),
     newTabTiles: v.pipe(v.array(ShortcutSchema), v.maxLength(SHORTCUT_LIMIT)),
     blockingEnabled: v.boolean(),
+    ...DOWNLOAD_SETTINGS,
 });
 
 export type Settings = v.InferOutput<typeof SettingsSchema>;

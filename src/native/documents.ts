@@ -2,7 +2,7 @@ import { errorCodes, isErrorWithCode, keepLocalCopy, pick, saveDocuments } from 
 import BlobUtil from 'react-native-blob-util';
 import type { Documents } from '../services/documents';
 
-function nullIfCancelled(error: unknown): null {
+export function nullIfCancelled(error: unknown): null {
     if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
         return null;
     }

@@ -1,6 +1,9 @@
 import type { Services } from '../services';
 import { camera } from './camera';
 import { documents } from './documents';
+import { createBackground } from './downloads/background';
+import { files } from './downloads/files';
+import { power } from './downloads/power';
 import { createHttp } from './http';
 import { logger } from './logger';
 import { createNetwork } from './network';
@@ -14,15 +17,18 @@ import { webView } from './webView';
 
 export function createPhoneServices(): Services {
     return {
+        background: createBackground(),
         camera,
         clock,
         crypto: NativeCrypto,
         documents,
+        files,
         http: createHttp(),
         keyValues: createKeyValues(),
         logger,
         network: createNetwork(),
         permissions,
+        power,
         scheduler,
         sharing,
         shell,

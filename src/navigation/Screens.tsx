@@ -10,6 +10,8 @@ import { CustomRulesScreen } from '../screens/blocker/rules/CustomRulesScreen';
 import { BrowserScreen } from '../screens/browser/BrowserScreen';
 import { LayoutScreen } from '../screens/customise/LayoutScreen';
 import { NewTabEditorScreen } from '../screens/customise/NewTabEditorScreen';
+import { DownloadRulesScreen } from '../screens/downloads/DownloadRulesScreen';
+import { DownloadsScreen } from '../screens/downloads/DownloadsScreen';
 import { LicenceScreen } from '../screens/licences/LicenceScreen';
 import { LicencesScreen } from '../screens/licences/LicencesScreen';
 import type { Routes } from '../screens/routes';
@@ -29,6 +31,8 @@ export function Screens(): ReactElement {
             <Stack.Screen name="AllowedSites" getComponent={() => AllowedSitesScreen} />
             <Stack.Screen name="Blocker" getComponent={() => BlockerScreen} />
             <Stack.Screen name="CustomRules" getComponent={() => CustomRulesScreen} />
+            <Stack.Screen name="DownloadRules" getComponent={() => DownloadRulesScreen} />
+            <Stack.Screen name="Downloads" getComponent={() => DownloadsScreen} />
             <Stack.Screen name="FilterList" getComponent={() => FilterListScreen} />
             <Stack.Screen name="Licence" getComponent={() => LicenceScreen} />
             <Stack.Screen name="Licences" getComponent={() => LicencesScreen} />

@@ -12,6 +12,7 @@ import { ruleSuspects } from './blocker/ruleSuspects';
 import { askAboutSubscribeLinks } from './blocker/subscribeLinks';
 import { Troubleshooter } from './blocker/troubleshooter';
 import { WeeklyCount } from './blocker/weeklyCount';
+import { createDownloading, type Downloading } from './downloads';
 import { createWeb, type Web } from './pages';
 import { createPageTools, type PageTools } from './pageTools';
 import { Prompts } from './prompts';
@@ -21,7 +22,7 @@ import { Activity } from './tabs/activity';
 import { Keepsakes } from './tabs/keepsakes';
 
 /** What goes on whether or not a screen is mounted. */
-export interface Runtime {
+export interface Runtime extends Downloading {
     /** Loads all that the first page depends on. No page may load before it has finished. */
     start(): Promise<void>;
     /** Begins what can wait until the first screen shows. */
@@ -64,15 +65,17 @@ export function createRuntime(services: Services, storage: Storage, defaults: De
         }
         return page && request.isMainFrame ? web.navigator.judgeDocument(page, request) : blocker.judge(request, page);
     });
+    const downloading = createDownloading(services, storage, web, settings, sites);
 
     return {
+        ...downloading,
         async start() {
             await Promise.all([storage.prepare(), web.port.open()]);
             // A crash can leave an incognito profile on the disk.
             await Promise.all([settings.load(), sites.load(), lists.load(), web.port.commands.wipeProfiles()]);
         },
         async catchUp() {
-            await Promise.all([keepListsFresh(lists, settings, services)]);
+            await Promise.all([downloading.downloads.load(), keepListsFresh(lists, settings, services)]);
         },
         activity: new Activity(web),
         blocker,

@@ -5,6 +5,8 @@ export type Routes = {
     Blocker: undefined;
     Browser: undefined;
     CustomRules: undefined;
+    DownloadRules: undefined;
+    Downloads: undefined;
     FilterList: { id: string };
     Licence: { index: number };
     Licences: undefined;

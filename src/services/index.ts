@@ -1,11 +1,14 @@
+import type { Background } from './background';
 import type { Camera } from './camera';
 import type { Clock, Scheduler } from './time';
 import type { Crypto } from './crypto';
 import type { Documents } from './documents';
+import type { Files } from './files';
 import type { Http } from './http';
 import type { Logger } from './logger';
 import type { Network } from './network';
 import type { Permissions } from './permissions';
+import type { Power } from './power';
 import type { Sharing } from './sharing';
 import type { Shell } from './shell';
 import type { KeyValues, Sql } from './storage';
@@ -13,15 +16,18 @@ import type { WebView } from './webView';
 
 /** Everything outside the app. Each entry point hands one set of these to `createApp`. */
 export interface Services {
+    background: Background;
     camera: Camera;
     clock: Clock;
     crypto: Crypto;
     documents: Documents;
+    files: Files;
     http: Http;
     keyValues: KeyValues;
     logger: Logger;
     network: Network;
     permissions: Permissions;
+    power: Power;
     scheduler: Scheduler;
     sharing: Sharing;
     shell: Shell;

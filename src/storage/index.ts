@@ -1,6 +1,7 @@
 import type { Services } from '../services';
 import { BlockedCountsRepository } from './blockedCounts';
 import { CustomRulesRepository } from './customRules';
+import { DownloadsRepository } from './downloads';
 import { FilterListsRepository } from './filterLists';
 import { migrate } from './migrations';
 import { SettingsRepository } from './settings';
@@ -13,6 +14,7 @@ export interface Storage {
     prepare(): Promise<void>;
     blockedCounts: BlockedCountsRepository;
     customRules: CustomRulesRepository;
+    downloads: DownloadsRepository;
     filterLists: FilterListsRepository;
     settings: SettingsRepository;
     sites: SitesRepository;
@@ -31,6 +33,7 @@ export function createStorage({ sql, keyValues }: Pick<Services, 'sql' | 'keyVal
         },
         blockedCounts: new BlockedCountsRepository(database),
         customRules: new CustomRulesRepository(database),
+        downloads: new DownloadsRepository(database),
         filterLists: new FilterListsRepository(database, keyValues),
         settings: new SettingsRepository(database),
         sites: new SitesRepository(database),

@@ -1,5 +1,6 @@
 import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
 import { wireBlocker } from './blocker/wiring';
+import { wireDownloads } from './downloads/wiring';
 import { reportFailure } from './notice/thunks';
 import { wirePages } from './pages/wiring';
 import { wirePageTools } from './pageTools/wiring';
@@ -29,6 +30,7 @@ export function createStore(environment: Environment): AppStore {
     const { dispatch, getState } = store;
     const wiring: Wiring = { ...environment, dispatch, getState, listen: listeners.startListening };
     wireBlocker(wiring);
+    wireDownloads(wiring);
     wirePages(wiring);
     wirePageTools(wiring);
     wireSettings(wiring);

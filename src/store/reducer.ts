@@ -1,5 +1,6 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import { blockerReducer } from './blocker/slice';
+import { downloads } from './downloads/slice';
 import { launch } from './launch/slice';
 import { notice } from './notice/slice';
 import { overlay } from './overlay/slice';
@@ -11,6 +12,7 @@ import { tabGroups, tabs } from './tabs/slice';
 export const reducer = combineReducers({
     blocker: blockerReducer,
     connections: connections.reducer,
+    downloads,
     launch: launch.reducer,
     notice: notice.reducer,
     overlay: overlay.reducer,

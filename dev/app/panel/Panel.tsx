@@ -3,6 +3,7 @@ import { CameraGroup } from './CameraGroup';
 import { ClockGroup } from './ClockGroup';
 import { DeviceGroup } from './DeviceGroup';
 import type { PanelProps } from './Group';
+import { PowerGroup } from './PowerGroup';
 import { SitesGroup } from './SitesGroup';
 import { SystemGroup } from './SystemGroup';
 
@@ -12,6 +13,7 @@ export function Panel(props: PanelProps): ReactElement {
         <aside className="panel" aria-label="Device panel">
             <SitesGroup {...props} />
             <DeviceGroup {...props} />
+            <PowerGroup {...props} />
             <ClockGroup {...props} />
             <SystemGroup {...props} />
             <CameraGroup {...props} />

@@ -3,6 +3,7 @@ import type { HostLink } from '../connectToHost';
 import type { Phone } from '../phone';
 import { createCamera } from './camera';
 import { documents } from './documents';
+import { createDownloadServices } from './downloads';
 import { createHostServices } from './hostServices';
 import { logger } from './logger';
 import { createPhoneServices } from './phoneServices';
@@ -12,6 +13,7 @@ export function createStandIns(link: HostLink, phone: Phone): Services {
     void link.host.network.setOnline(phone.now.connection !== 'offline');
     phone.watch('connection', connection => link.host.network.setOnline(connection !== 'offline'));
     return {
+        ...createDownloadServices(link.host, phone),
         ...createHostServices(link.host),
         ...createPhoneServices(phone),
         camera: createCamera(phone),

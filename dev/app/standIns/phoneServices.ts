@@ -31,7 +31,7 @@ function createScheduler(phone: Phone): Scheduler {
 
             function wind(): void {
                 clearTimeout(timer);
-                if (phone.now.inForeground) {
+                if (phone.now.inForeground || phone.now.notification) {
                     timer = setTimeout(fire, Math.max(0, dueAt - performance.now() - phone.now.skippedMs));
                 }
             }

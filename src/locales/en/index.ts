@@ -2,6 +2,7 @@ import { blocker } from './blocker';
 import { browser } from './browser';
 import { common } from './common';
 import { customise } from './customise';
+import { downloads } from './downloads';
 import { editor } from './editor';
 import { licences } from './licences';
 import { pageTools } from './pageTools';
@@ -15,6 +16,7 @@ export const en = {
     browser,
     common,
     customise,
+    downloads,
     editor,
     licences,
     pageTools,

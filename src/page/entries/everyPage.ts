@@ -1,5 +1,6 @@
 import { collapseBlocked } from '../cosmetics/collapseBlocked';
 import { hideElements } from '../cosmetics/hideElements';
+import { handOverFiles } from '../downloads/handOverFiles';
 import { openFrame } from '../frame';
 import { reportLongPresses } from '../gestures/longPress';
 import { reportNewWindowLinks } from '../gestures/newWindowLinks';
@@ -13,6 +14,7 @@ hideElements(frame);
 collapseBlocked(frame);
 reportActivity(frame);
 reportIcon(frame);
+handOverFiles(frame);
 reportLongPresses(frame);
 reportNewWindowLinks(frame);
 reportPulls(frame);

@@ -10,6 +10,7 @@ import { selectShownUrl } from '../../store/pages/selectors';
 import { backStep } from '../../store/pages/thunks';
 import { selectIsIncognito } from '../../store/tabs/selectors';
 import { DiagnosisBar } from '../blocker/report/DiagnosisBar';
+import { OfferedDownload } from '../downloads/OfferedDownload';
 import { FindBar } from '../pageTools/FindBar';
 import { PagePrompts } from '../prompts/PagePrompts';
 import { IncognitoLook } from '../tabs/IncognitoLook';
@@ -47,6 +48,7 @@ function Browser(): ReactElement {
             <DiagnosisBar />
             {isFinding ? <FindBar /> : <Toolbar />}
             <BrowserOverlays />
+            <OfferedDownload from="page" />
             <PagePrompts />
         </SafeAreaView>
     );

@@ -84,6 +84,7 @@ const REGISTRY = {
     find: { icon: 'find', isEnabled: selectShowsSite, run: ({ dispatch }) => dispatch(findInPage()) },
     textSize: { icon: 'textSize', run: ({ dispatch }) => dispatch(overlay.actions.opened({ kind: 'textSize' })) },
     scan: { icon: 'scan', run: ({ navigation }) => navigation.navigate('Scanner') },
+    downloads: { icon: 'download', run: ({ navigation }) => navigation.navigate('Downloads') },
     blocker: { icon: 'shield', run: ({ navigation }) => navigation.navigate('Blocker') },
     settings: { icon: 'settings', run: ({ navigation }) => navigation.navigate('Settings') },
 } satisfies Record<string, BrowserAction>;

@@ -1,6 +1,7 @@
 import type { IconName } from '../../constants/icons';
 import { displayUrl } from '../../core/address/display';
 import { isWebUrl } from '../../core/address/url';
+import { isMadeByPage } from '../../core/downloads/download';
 import { idsOf } from '../../core/layout';
 import type { Tab } from '../../core/tabs/tab';
 import { copyText } from '../../store/notice/thunks';
@@ -32,6 +33,12 @@ export interface LinkAction {
 function childOf({ id, groupId, incognito }: Tab, url: string): NewTab {
     return { url, openerId: id, groupId, incognito };
 }
+
+const DOWNLOADING: Omit<LinkAction, 'subject'> = {
+    icon: 'download',
+    isOffered: url => isWebUrl(url) || isMadeByPage(url),
+    run: ({ runtime, tab, url }) => runtime.downloadOffers.offerLink(tab.id, url),
+};
 
 const REGISTRY = {
     openInNewTab: {
@@ -86,6 +93,8 @@ const REGISTRY = {
         isOffered: isWebUrl,
         run: ({ services, url }) => services.sharing.share(displayUrl(url)),
     },
+    downloadLink: { ...DOWNLOADING, subject: 'linkUrl' },
+    saveImage: { ...DOWNLOADING, subject: 'imageUrl' },
 } satisfies Record<string, LinkAction>;
 
 export type LinkActionId = keyof typeof REGISTRY;

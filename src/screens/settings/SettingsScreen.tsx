@@ -23,6 +23,12 @@ export function SettingsScreen(): ReactElement {
                         detail={t('blocker.subtitle')}
                         onPress={() => navigation.navigate('Blocker')}
                     />
+                    <Row
+                        icon="download"
+                        title={t('downloads.rules')}
+                        detail={t('downloads.rulesHint')}
+                        onPress={() => navigation.navigate('DownloadRules')}
+                    />
                 </Rows>
             </Section>
             <GeneralSection />

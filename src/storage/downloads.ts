@@ -1,0 +1,52 @@
+import * as v from 'valibot';
+import { type Download, DOWNLOAD_STATES } from '../core/downloads/download';
+import { FAILURE_REASONS } from '../core/downloads/failure';
+import type { Database, SqlStatement } from '../services/storage';
+import { Flag, Json, upsert, validRows } from './rows';
+
+const MaybeText = v.nullable(v.string());
+const Figure = v.optional(v.number());
+
+const DownloadRow = v.object({
+    id: v.string(),
+    url: v.string(),
+    pageUrl: MaybeText,
+    headers: Json(v.record(v.string(), v.string())),
+    fileName: v.string(),
+    isNameGuessed: Flag,
+    folderUri: v.string(),
+    totalBytes: v.nullable(v.number()),
+    receivedBytes: v.number(),
+    connections: v.pipe(v.number(), v.minValue(1)),
+    state: v.picklist(DOWNLOAD_STATES),
+    error: v.nullable(Json(v.object({ reason: v.picklist(FAILURE_REASONS), status: Figure, neededBytes: Figure }))),
+    source: v.nullable(Json(v.object({ url: v.string(), etag: MaybeText, lastModified: MaybeText }))),
+    segments: Json(v.array(v.object({ start: v.number(), next: v.number(), end: v.number() }))),
+    fileUri: MaybeText,
+    sha256: MaybeText,
+    createdAt: v.number(),
+    endedAt: v.nullable(v.number()),
+});
+
+export class DownloadsRepository {
+    constructor(private readonly database: Database) {}
+
+    /** Oldest first. */
+    async load(): Promise<Download[]> {
+        const rows = await this.database.query('SELECT * FROM downloads ORDER BY rowid');
+        return validRows(rows, DownloadRow).map(row => ({ ...row, incognito: false }));
+    }
+
+    /** Incognito downloads are left out. */
+    async save(downloads: Download[]): Promise<void> {
+        const statements = downloads.flatMap(({ incognito, ...row }) =>
+            incognito ? [] : [upsert('downloads', 'id', row)],
+        );
+        await (statements.length > 0 && this.database.transact(statements));
+    }
+
+    async remove(ids: string[]): Promise<void> {
+        const statements = ids.map((id): SqlStatement => ['DELETE FROM downloads WHERE id = ?', [id]]);
+        await (statements.length > 0 && this.database.transact(statements));
+    }
+}
