@@ -31,7 +31,8 @@ async function filesReachedOn(platform: string): Promise<string[]> {
         platform: 'neutral',
         mainFields: ['react-native', 'browser', 'main'],
         conditions: ['react-native'],
-        resolveExtensions: ['js', 'jsx', 'json', 'ts', 'tsx'].flatMap(extension =>
+        // esbuild ignores case, so with `json` any earlier it would take app.json for App.tsx.
+        resolveExtensions: ['js', 'jsx', 'ts', 'tsx', 'json'].flatMap(extension =>
             [`.${platform}`, '.native', ''].map(variant => `${variant}.${extension}`),
         ),
         plugins: [importsOnly],

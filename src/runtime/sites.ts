@@ -6,6 +6,8 @@ import type { Clock } from '../services/time';
 import type { SitesRepository } from '../storage/sites';
 import { Watched } from './watched';
 
+const RESOLVED_LIMIT = 256;
+
 function withoutDefaults(overrides: SiteOverrides): SiteOverrides | undefined {
     const kept = Object.entries(overrides).filter(([key, value]) => value !== SITE_DEFAULTS[key as keyof SiteSettings]);
     return kept.length > 0 ? Object.fromEntries(kept) : undefined;
@@ -14,12 +16,14 @@ function withoutDefaults(overrides: SiteOverrides): SiteOverrides | undefined {
 /** Each origin's own settings. They are all held in memory, because requests cannot wait for the disk. */
 export class Sites extends Watched<AllSiteOverrides> {
     private readonly writing = new Mutex();
+    private readonly resolved = new Map<string, SiteSettings>();
 
     constructor(
         private readonly repository: SitesRepository,
         private readonly clock: Clock,
     ) {
         super({ saved: {}, incognito: {} });
+        this.watch(() => this.resolved.clear());
     }
 
     async load(): Promise<void> {
@@ -28,7 +32,16 @@ export class Sites extends Watched<AllSiteOverrides> {
     }
 
     of(origin: string, incognito: boolean): SiteSettings {
-        return { ...SITE_DEFAULTS, ...overridesFor(this.value, origin, incognito) };
+        const key = incognito ? `incognito ${origin}` : origin;
+        let settings = this.resolved.get(key);
+        if (!settings) {
+            if (this.resolved.size >= RESOLVED_LIMIT) {
+                this.resolved.clear();
+            }
+            settings = { ...SITE_DEFAULTS, ...overridesFor(this.value, origin, incognito) };
+            this.resolved.set(key, settings);
+        }
+        return settings;
     }
 
     async change(origin: string, incognito: boolean, { desktop, ...others }: SiteOverrides): Promise<void> {

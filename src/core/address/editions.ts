@@ -1,17 +1,20 @@
-/** One of a host's first two labels, with at least two more after it. */
-function labelPattern(names: string): RegExp {
-    return new RegExp(`^(https?://(?:[^./]+\\.)??)(?:${names})\\.(?=[^./]+\\.[^./])`);
-}
+import { hostOf, siteOf } from './url';
 
-const MOBILE_LABEL = labelPattern('m|mobile');
-const EDITION_LABEL = labelPattern('m|mobile|www');
+const MOBILE_LABEL = /^(https?:\/\/(?:[^./]+\.)??)(?:m|mobile)\./;
+const EDITION_LABEL = /^(https?:\/\/(?:[^./]+\.)??)(?:m|mobile|www)\./;
+
+/** The label stays where it is the site's own name, as in mobile.de. */
+function without(label: RegExp, url: string): string {
+    const shorter = url.replace(label, '$1');
+    return shorter !== url && siteOf(hostOf(shorter)) === siteOf(hostOf(url)) ? shorter : url;
+}
 
 /** The address without the `m.` or `mobile.` that marks a site's edition for phones. */
 export function desktopAddressOf(url: string): string {
-    return url.replace(MOBILE_LABEL, '$1');
+    return without(MOBILE_LABEL, url);
 }
 
 /** The one origin that stands for a site's editions, which send visitors to each other by their user agent. */
 export function commonOriginOf(origin: string): string {
-    return origin.replace(EDITION_LABEL, '$1');
+    return without(EDITION_LABEL, origin);
 }

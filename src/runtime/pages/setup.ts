@@ -36,7 +36,7 @@ export class PageSetup {
     constructor(
         private readonly port: WebViewPort,
         private readonly pages: LivePages,
-        private readonly sites: Sites,
+        sites: Sites,
     ) {
         pages.events.on('committed', page => this.apply(page));
         sites.watch(() => this.applyToAll());
@@ -92,12 +92,11 @@ export class PageSetup {
     }
 
     private optionsFor(page: LivePage): TabOptions {
-        const { desktop } = this.sites.of(page.upcoming.origin, page.incognito);
         const base: TabOptions = {
             filtering: true,
             ruleLists: [],
-            userAgent: browserUserAgent(this.port.capabilities, desktop),
-            desktop,
+            userAgent: browserUserAgent(this.port.capabilities, false),
+            desktop: false,
             thirdPartyCookies: false,
             textZoom: 100,
         };

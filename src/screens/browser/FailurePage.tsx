@@ -5,13 +5,15 @@ import { displayOrigin } from '../../core/address/display';
 import { useAttempt } from '../../hooks/useStore';
 import type { PageFailure } from '../../runtime/pages/navigator';
 import { reload } from '../../store/pages/thunks';
+import { CertificateOverride } from '../pageTools/CertificateOverride';
 
 interface FailurePageProps {
+    tabId: string;
     failure: PageFailure;
 }
 
 /** Says why a page did not load. */
-export function FailurePage({ failure: { reason, url } }: FailurePageProps): ReactElement {
+export function FailurePage({ tabId, failure: { reason, url } }: FailurePageProps): ReactElement {
     const { t } = useTranslation();
     const attempt = useAttempt();
     return (
@@ -21,6 +23,7 @@ export function FailurePage({ failure: { reason, url } }: FailurePageProps): Rea
             title={t(`browser.failure.${reason}.title`)}
             hint={t(`browser.failure.${reason}.hint`, { site: displayOrigin(url) })}>
             <Button label={t('common.retry')} onPress={() => attempt(reload())} />
+            {reason === 'insecure' && <CertificateOverride tabId={tabId} url={url} />}
         </FullPageMessage>
     );
 }

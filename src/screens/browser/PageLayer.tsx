@@ -10,6 +10,7 @@ import { selectTab } from '../../store/tabs/selectors';
 import { focusPane } from '../../store/tabs/split';
 import { TOUCH_SIZE } from '../../theme/tokens';
 import { NewTabPage } from '../newTab/NewTabPage';
+import { PullIndicator } from '../pageTools/PullIndicator';
 import { FailurePage } from './FailurePage';
 import { Divider } from './split/Divider';
 import { paneFrame } from './split/frames';
@@ -56,7 +57,8 @@ function Cover({ tabId, pane }: { tabId: string | null; pane: ViewStyle | null }
             {pane && tabId !== null && <PaneHeader tabId={tabId} />}
             <View style={styles.cover}>
                 {isNewTab && <NewTabPage isInPane={pane !== null} />}
-                {failure && <FailurePage failure={failure} />}
+                {tabId !== null &&
+                    (failure ? <FailurePage tabId={tabId} failure={failure} /> : <PullIndicator tabId={tabId} />)}
             </View>
         </View>
     );

@@ -7,6 +7,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import { selectIsIncognito } from '../../store/tabs/selectors';
 import { CONTENT_WIDTH, PAGE_MARGIN, SPACE } from '../../theme/tokens';
 import { AddressField } from '../browser/AddressField';
+import { ScanButton } from '../scanner/ScanButton';
 import { IncognitoFacts } from './IncognitoFacts';
 import { SECTION_RULES, SECTIONS } from './sections';
 
@@ -41,7 +42,7 @@ export function NewTabPage({ isInPane }: NewTabPageProps): ReactElement {
                         </Text>
                     </View>
                     <Card style={styles.search}>
-                        <AddressField url="" />
+                        <AddressField url="" trailing={<ScanButton />} />
                     </Card>
                 </>
             )}
