@@ -1,5 +1,5 @@
 import punycode from 'punycode/punycode.js';
-import { isWebUrl, parseUrl } from './url';
+import { isWebUrl, parseUrl, parseUrlHead } from './url';
 
 /** A label is shown in its own letters only if they all come from one of these. */
 const SCRIPTS = [
@@ -35,7 +35,7 @@ export function readableHost(host: string): string {
 
 /** What names a page's owner: its host and port, and never a user name or a path that could pose as them. */
 export function displayOrigin(address: string): string {
-    const url = parseUrl(address.replace(/^blob:/, ''));
+    const url = parseUrlHead(address.replace(/^blob:/, ''));
     if (!url) {
         return '';
     }

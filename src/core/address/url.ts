@@ -7,6 +7,7 @@ export type Url = URL;
 export const NEW_TAB_URL = 'about:newtab';
 export const BLANK_URL = 'about:blank';
 
+const WEB_URL_HEAD = /^https?:\/\/[^\s/\\?#]+\//i;
 const SUFFIX_OPTIONS = { allowPrivateDomains: true, extractHostname: false, validateHostname: false };
 const LOCAL_NAME = /^[^.:]+$|\.(localhost|local|lan|home|internal|home\.arpa)$/;
 const LOCAL_IPV4 = /^(10\.\d+|127\.\d+|192\.168|169\.254|172\.(1[6-9]|2\d|3[01]))\.\d+\.\d+$/;
@@ -16,17 +17,22 @@ export function parseUrl(text: string, base?: string): Url | null {
     return URL.parse(text, base);
 }
 
+/** Parses a web address only as far as its host and port. A page can make the rest megabytes long. */
+export function parseUrlHead(text: string): Url | null {
+    return parseUrl(WEB_URL_HEAD.exec(text)?.[0] ?? text);
+}
+
 export function isWebUrl(url: string): boolean {
     return /^https?:\/\//i.test(url);
 }
 
 /** Empty for anything but http(s). */
 export function originOf(url: string): string {
-    return (isWebUrl(url) && parseUrl(url)?.origin) || '';
+    return (isWebUrl(url) && parseUrlHead(url)?.origin) || '';
 }
 
 export function hostOf(url: string): string {
-    return parseUrl(url)?.hostname ?? '';
+    return parseUrlHead(url)?.hostname ?? '';
 }
 
 export function withoutHash(url: string): string {
