@@ -23,7 +23,7 @@ export { Section } from './layout/Section';
 export { type Choice, ChoiceSheet } from './overlays/ChoiceSheet';
 export { ConfirmDialog } from './overlays/ConfirmDialog';
 export { Dialog } from './overlays/Dialog';
-export { OverlayHost } from './overlays/Overlay';
+export { Overlay, OverlayHost } from './overlays/Overlay';
 export { Sheet } from './overlays/Sheet';
 export { TextDialog } from './overlays/TextDialog';
 export { Toast } from './overlays/Toast';

@@ -1,6 +1,7 @@
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import AppWindow from 'lucide-react-native/icons/app-window';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ArrowUpLeft from 'lucide-react-native/icons/arrow-up-left';
 import Ban from 'lucide-react-native/icons/ban';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import BookOpen from 'lucide-react-native/icons/book-open';
@@ -11,6 +12,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Code from 'lucide-react-native/icons/code';
 import Cookie from 'lucide-react-native/icons/cookie';
 import Copy from 'lucide-react-native/icons/copy';
@@ -26,6 +28,7 @@ import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Folder from 'lucide-react-native/icons/folder';
+import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Globe from 'lucide-react-native/icons/globe';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import History from 'lucide-react-native/icons/history';
@@ -108,6 +111,7 @@ export const ICONS = {
     edit: PenLine,
     external: ExternalLink,
     file: FileText,
+    fill: ArrowUpLeft,
     find: TextSearch,
     fingerprint: FingerprintPattern,
     folder: Folder,
@@ -130,8 +134,10 @@ export const ICONS = {
     minus: Minus,
     more: Ellipsis,
     music: Music,
+    newFolder: FolderPlus,
     newTab: SquarePlus,
     offline: WifiOff,
+    paste: ClipboardPaste,
     pause: Pause,
     phone: Smartphone,
     pick: Crosshair,

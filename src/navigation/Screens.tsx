@@ -7,11 +7,15 @@ import { RequestsScreen } from '../screens/blocker/report/RequestsScreen';
 import { AddressTestScreen } from '../screens/blocker/rules/AddressTestScreen';
 import { AllowedSitesScreen } from '../screens/blocker/rules/AllowedSitesScreen';
 import { CustomRulesScreen } from '../screens/blocker/rules/CustomRulesScreen';
+import { BookmarksScreen } from '../screens/bookmarks/BookmarksScreen';
+import { EditBookmarkScreen } from '../screens/bookmarks/EditBookmarkScreen';
+import { MoveBookmarkScreen } from '../screens/bookmarks/MoveBookmarkScreen';
 import { BrowserScreen } from '../screens/browser/BrowserScreen';
 import { LayoutScreen } from '../screens/customise/LayoutScreen';
 import { NewTabEditorScreen } from '../screens/customise/NewTabEditorScreen';
 import { DownloadRulesScreen } from '../screens/downloads/DownloadRulesScreen';
 import { DownloadsScreen } from '../screens/downloads/DownloadsScreen';
+import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { LicenceScreen } from '../screens/licences/LicenceScreen';
 import { LicencesScreen } from '../screens/licences/LicencesScreen';
 import type { Routes } from '../screens/routes';
@@ -30,14 +34,18 @@ export function Screens(): ReactElement {
             <Stack.Screen name="AddressTest" getComponent={() => AddressTestScreen} />
             <Stack.Screen name="AllowedSites" getComponent={() => AllowedSitesScreen} />
             <Stack.Screen name="Blocker" getComponent={() => BlockerScreen} />
+            <Stack.Screen name="Bookmarks" getComponent={() => BookmarksScreen} />
             <Stack.Screen name="CustomRules" getComponent={() => CustomRulesScreen} />
             <Stack.Screen name="DownloadRules" getComponent={() => DownloadRulesScreen} />
             <Stack.Screen name="Downloads" getComponent={() => DownloadsScreen} />
+            <Stack.Screen name="EditBookmark" getComponent={() => EditBookmarkScreen} />
             <Stack.Screen name="FilterList" getComponent={() => FilterListScreen} />
+            <Stack.Screen name="History" getComponent={() => HistoryScreen} />
             <Stack.Screen name="Licence" getComponent={() => LicenceScreen} />
             <Stack.Screen name="Licences" getComponent={() => LicencesScreen} />
             <Stack.Screen name="Layout" getComponent={() => LayoutScreen} />
             <Stack.Screen name="ListCatalogue" getComponent={() => ListCatalogueScreen} />
+            <Stack.Screen name="MoveBookmark" getComponent={() => MoveBookmarkScreen} />
             <Stack.Screen name="NewTabEditor" getComponent={() => NewTabEditorScreen} />
             <Stack.Screen name="Requests" getComponent={() => RequestsScreen} />
             <Stack.Screen name="Scanner" getComponent={() => ScannerScreen} />

@@ -13,6 +13,8 @@ import { askAboutSubscribeLinks } from './blocker/subscribeLinks';
 import { Troubleshooter } from './blocker/troubleshooter';
 import { WeeklyCount } from './blocker/weeklyCount';
 import { createDownloading, type Downloading } from './downloads';
+import { SiteIcons } from './library/siteIcons';
+import { Visits } from './library/visits';
 import { createWeb, type Web } from './pages';
 import { createPageTools, type PageTools } from './pageTools';
 import { Prompts } from './prompts';
@@ -37,8 +39,10 @@ export interface Runtime extends Downloading {
     prompts: Prompts;
     reports: Reports;
     settings: LiveSettings;
+    siteIcons: SiteIcons;
     sites: Sites;
     troubleshooter: Troubleshooter;
+    visits: Visits;
     web: Web;
     weeklyCount: WeeklyCount;
 }
@@ -87,8 +91,10 @@ export function createRuntime(services: Services, storage: Storage, defaults: De
         prompts,
         reports,
         settings,
+        siteIcons: new SiteIcons(storage, blocker, services),
         sites,
         troubleshooter: new Troubleshooter(web, [ruleSuspects({ blocker, customRules, reports })]),
+        visits: new Visits(web, storage.history, services),
         web,
         weeklyCount: new WeeklyCount(storage.blockedCounts, services, reports),
     };

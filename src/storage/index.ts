@@ -3,6 +3,9 @@ import { BlockedCountsRepository } from './blockedCounts';
 import { CustomRulesRepository } from './customRules';
 import { DownloadsRepository } from './downloads';
 import { FilterListsRepository } from './filterLists';
+import { BookmarksRepository } from './library/bookmarks';
+import { HistoryRepository } from './library/history';
+import { SiteIconsRepository } from './library/siteIcons';
 import { migrate } from './migrations';
 import { SettingsRepository } from './settings';
 import { SitesRepository } from './sites';
@@ -13,10 +16,13 @@ export interface Storage {
     /** Has to finish before any repository is used. */
     prepare(): Promise<void>;
     blockedCounts: BlockedCountsRepository;
+    bookmarks: BookmarksRepository;
     customRules: CustomRulesRepository;
     downloads: DownloadsRepository;
     filterLists: FilterListsRepository;
+    history: HistoryRepository;
     settings: SettingsRepository;
+    siteIcons: SiteIconsRepository;
     sites: SitesRepository;
     snapshots: SnapshotsRepository;
     tabs: TabsRepository;
@@ -32,10 +38,13 @@ export function createStorage({ sql, keyValues }: Pick<Services, 'sql' | 'keyVal
             await migrate(database);
         },
         blockedCounts: new BlockedCountsRepository(database),
+        bookmarks: new BookmarksRepository(database),
         customRules: new CustomRulesRepository(database),
         downloads: new DownloadsRepository(database),
         filterLists: new FilterListsRepository(database, keyValues),
+        history: new HistoryRepository(database),
         settings: new SettingsRepository(database),
+        siteIcons: new SiteIconsRepository(database),
         sites: new SitesRepository(database),
         snapshots: new SnapshotsRepository(sql),
         tabs: new TabsRepository(database, keyValues),

@@ -1,6 +1,7 @@
 import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
 import { wireBlocker } from './blocker/wiring';
 import { wireDownloads } from './downloads/wiring';
+import { wireLibrary } from './library/wiring';
 import { reportFailure } from './notice/thunks';
 import { wirePages } from './pages/wiring';
 import { wirePageTools } from './pageTools/wiring';
@@ -31,6 +32,7 @@ export function createStore(environment: Environment): AppStore {
     const wiring: Wiring = { ...environment, dispatch, getState, listen: listeners.startListening };
     wireBlocker(wiring);
     wireDownloads(wiring);
+    wireLibrary(wiring);
     wirePages(wiring);
     wirePageTools(wiring);
     wireSettings(wiring);

@@ -4,6 +4,7 @@ import { common } from './common';
 import { customise } from './customise';
 import { downloads } from './downloads';
 import { editor } from './editor';
+import { address, bookmarks, history, library } from './library';
 import { licences } from './licences';
 import { pageTools } from './pageTools';
 import { permissions } from './permissions';
@@ -12,12 +13,16 @@ import { settings } from './settings';
 import { tabs } from './tabs';
 
 export const en = {
+    address,
     blocker,
+    bookmarks,
     browser,
     common,
     customise,
     downloads,
     editor,
+    history,
+    library,
     licences,
     pageTools,
     permissions,

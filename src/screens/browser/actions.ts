@@ -1,6 +1,7 @@
 import type { NavigationProp } from '@react-navigation/native';
 import type { IconName } from '../../constants/icons';
 import { isWebUrl } from '../../core/address/url';
+import { bookmarkPage, selectBookmarkableUrl } from '../../store/library/bookmarks';
 import { overlay } from '../../store/overlay/slice';
 import { selectPage } from '../../store/pages/selectors';
 import { backStep, goForward, goHome } from '../../store/pages/thunks';
@@ -85,6 +86,14 @@ const REGISTRY = {
     textSize: { icon: 'textSize', run: ({ dispatch }) => dispatch(overlay.actions.opened({ kind: 'textSize' })) },
     scan: { icon: 'scan', run: ({ navigation }) => navigation.navigate('Scanner') },
     downloads: { icon: 'download', run: ({ navigation }) => navigation.navigate('Downloads') },
+    bookmarks: { icon: 'bookmark', run: ({ navigation }) => navigation.navigate('Bookmarks') },
+    addBookmark: {
+        icon: 'star',
+        isEnabled: state => selectBookmarkableUrl(state) !== null,
+        run: ({ dispatch, navigation }) => dispatch(bookmarkPage(id => navigation.navigate('EditBookmark', { id }))),
+    },
+    history: { icon: 'history', run: ({ navigation }) => navigation.navigate('History') },
+    search: { icon: 'search', run: ({ dispatch }) => dispatch(overlay.actions.opened({ kind: 'address' })) },
     blocker: { icon: 'shield', run: ({ navigation }) => navigation.navigate('Blocker') },
     settings: { icon: 'settings', run: ({ navigation }) => navigation.navigate('Settings') },
 } satisfies Record<string, BrowserAction>;

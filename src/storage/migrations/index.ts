@@ -1,11 +1,12 @@
 import type { Database, SqlStatement } from '../../services/storage';
 import { browser } from './001-browser';
 import { tabs } from './002-tabs';
+import { library } from './003-library';
 import { blocker } from './004-blocker';
 import { downloads } from './006-downloads';
 
 /** The database's `user_version` counts how many of these it has had. A released one never changes. */
-const MIGRATIONS: string[][] = [browser, tabs, blocker, downloads];
+const MIGRATIONS: string[][] = [browser, tabs, library, blocker, downloads];
 
 export class NewerDatabaseError extends Error {}
 

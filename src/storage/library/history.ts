@@ -1,0 +1,115 @@
+import { createNanoEvents } from 'nanoevents';
+import * as v from 'valibot';
+import type { HistoryEntry } from '../../core/library/history';
+import { queryWords, termsOf } from '../../core/library/terms';
+import type { Database, SqlStatement, SqlValue } from '../../services/storage';
+import { validRows } from '../rows';
+import { DROP_UNUSED_ICONS } from './siteIcons';
+import { bury, lookupColumns, matching, type Stretch, writeInBatches } from './statements';
+
+/** What to clear. Without either field, that is everything. */
+export interface HistoryScope {
+    /** Entries last visited at this time or later. */
+    since?: number;
+    /** Entries of this host and its subdomains. */
+    site?: string;
+}
+
+const EntryRow = v.object({
+    id: v.string(),
+    url: v.string(),
+    title: v.string(),
+    visitedAt: v.number(),
+    visitCount: v.number(),
+    updatedAt: v.number(),
+});
+const COLUMNS = Object.keys(EntryRow.entries).join();
+const FAVOURITES = 300;
+
+const FREE_SEQ = `CASE WHEN ?4 NOT IN (SELECT seq FROM history) THEN ?4 ELSE (
+    SELECT seq + 1 FROM history WHERE seq >= ?4 AND seq + 1 NOT IN (SELECT seq FROM history) ORDER BY seq LIMIT 1
+) END`;
+
+function insert(entry: HistoryEntry, onConflict: string = ''): SqlStatement {
+    const { host, terms } = lookupColumns(entry);
+    return [
+        `INSERT INTO history (${COLUMNS}, host, terms, seq)
+         VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8, ${FREE_SEQ}) ${onConflict}`,
+        [entry.id, entry.url, entry.title, Math.round(entry.visitedAt), entry.visitCount, entry.updatedAt, host, terms],
+    ];
+}
+
+export class HistoryRepository {
+    readonly events = createNanoEvents<{ changed: () => void; erased: () => void }>();
+
+    constructor(private readonly database: Database) {}
+
+    /** Newest first. */
+    list({ offset, limit }: Stretch): Promise<HistoryEntry[]> {
+        return this.select('ORDER BY seq DESC LIMIT ? OFFSET ?', [limit, offset]);
+    }
+
+    search(query: string, stretch: Stretch): Promise<HistoryEntry[]> {
+        return this.select(...matching('history', query, stretch));
+    }
+
+    /** The matches among the most visited pages, however long ago that was. */
+    searchFavourites(query: string, limit: number): Promise<HistoryEntry[]> {
+        const starts = queryWords(query).map(word => ` ${word}`);
+        const favourites = `SELECT seq, terms FROM history WHERE visitCount > 2 ORDER BY visitCount DESC LIMIT ${FAVOURITES}`;
+        const matches = starts.map(() => 'instr(terms, ?)').join(' AND ') || 'FALSE';
+        return this.select(`WHERE seq IN (SELECT seq FROM (${favourites}) WHERE ${matches} LIMIT ?)`, [
+            ...starts,
+            limit,
+        ]);
+    }
+
+    /** `id` is used only if the address is new. A page with no title yet keeps the one that it had. */
+    addVisit(visit: Pick<HistoryEntry, 'id' | 'url' | 'title' | 'visitedAt'>): Promise<void> {
+        const countAgain = `ON CONFLICT (url) DO UPDATE SET
+            seq = excluded.seq, visitedAt = excluded.visitedAt, visitCount = visitCount + 1,
+            updatedAt = max(excluded.updatedAt, updatedAt + 1),
+            title = iif(excluded.title = '', title, excluded.title),
+            terms = iif(excluded.title = '', terms, excluded.terms)`;
+        return this.write([insert({ ...visit, visitCount: 1, updatedAt: visit.visitedAt }, countAgain)]);
+    }
+
+    /** It never adds an entry, so a page that is still open cannot bring back one that was cleared. */
+    retitle(url: string, title: string, now: number): Promise<void> {
+        const sql = `UPDATE history SET title = ?1, terms = ?2, updatedAt = max(?3, updatedAt + 1)
+                     WHERE url = ?4 AND title <> ?1`;
+        return this.write([[sql, [title, termsOf({ title, url }), now, url]]]);
+    }
+
+    /** Stores entries exactly as given, each in place of any that has its id or its address. */
+    async put(entries: HistoryEntry[]): Promise<void> {
+        await writeInBatches(this.database, entries, entry => [
+            ['DELETE FROM history WHERE id = ? OR url = ?', [entry.id, entry.url]],
+            insert(entry),
+        ]).finally(() => this.events.emit('changed'));
+    }
+
+    remove(ids: string[], now: number): Promise<void> {
+        return this.erase(bury('history', 'id IN (SELECT value FROM json_each(?))', [JSON.stringify(ids)], now));
+    }
+
+    clear({ since = 0, site }: HistoryScope, now: number): Promise<void> {
+        const ofSite = site === undefined ? '' : " AND substr('.' || host, ?) = ?";
+        const suffix = site === undefined ? [] : [-site.length - 1, `.${site}`];
+        return this.erase(bury('history', `seq >= ? AND visitedAt >= ?${ofSite}`, [since, since, ...suffix], now));
+    }
+
+    private async erase(statements: SqlStatement[]): Promise<void> {
+        await this.write([...statements, DROP_UNUSED_ICONS]);
+        this.events.emit('erased');
+    }
+
+    private async write(statements: SqlStatement[]): Promise<void> {
+        await this.database.transact(statements);
+        this.events.emit('changed');
+    }
+
+    private async select(clauses: string, parameters: SqlValue[]): Promise<HistoryEntry[]> {
+        return validRows(await this.database.query(`SELECT ${COLUMNS} FROM history ${clauses}`, parameters), EntryRow);
+    }
+}
