@@ -7,6 +7,7 @@ import { CustomRules } from './blocker/customRules';
 import { listCompiler } from './blocker/listCompiler';
 import { FilterLists } from './blocker/lists';
 import { keepListsFresh } from './blocker/listUpdates';
+import { applyNetworkRules } from './blocker/networkRules';
 import { Reports } from './blocker/reports';
 import { ruleSuspects } from './blocker/ruleSuspects';
 import { askAboutSubscribeLinks } from './blocker/subscribeLinks';
@@ -60,7 +61,8 @@ export function createRuntime(services: Services, storage: Storage, defaults: De
     askAboutSubscribeLinks(web.navigator, prompts);
 
     const reports = new Reports(web.pages, services.scheduler);
-    const blocker = new Blocker(web, lists, reports, settings, sites);
+    const blocker = new Blocker(web, lists, reports, settings, sites, services);
+    applyNetworkRules(web, blocker, reports, services.clock);
     const cosmetics = new Cosmetics(web, blocker, services);
     web.port.answer('request', request => {
         const page = request.tabId === null ? undefined : web.pages.get(request.tabId);
@@ -76,10 +78,19 @@ export function createRuntime(services: Services, storage: Storage, defaults: De
         async start() {
             await Promise.all([storage.prepare(), web.port.open()]);
             // A crash can leave an incognito profile on the disk.
-            await Promise.all([settings.load(), sites.load(), lists.load(), web.port.commands.wipeProfiles()]);
+            await Promise.all([
+                settings.load(),
+                sites.load(),
+                lists.load().then(() => blocker.start()),
+                web.port.commands.wipeProfiles(),
+            ]);
         },
         async catchUp() {
-            await Promise.all([downloading.downloads.load(), keepListsFresh(lists, settings, services)]);
+            await Promise.all([
+                downloading.downloads.load(),
+                blocker.settled(),
+                keepListsFresh(lists, settings, services),
+            ]);
         },
         activity: new Activity(web),
         blocker,

@@ -1,11 +1,11 @@
 import type { Work } from '../work';
 import { CosmeticCompiler } from './cosmetic/compile';
 import { parseCosmeticRule } from './cosmetic/rule';
+import { Conditions, isInclude, type Platform } from './directives';
 import { NetworkCompiler } from './network/compile';
+import { hostsOnLine } from './network/hostLines';
 import type { Problem, SkippedLine } from './problems';
 import type { Snapshot } from './snapshot';
-
-export type Platform = 'chromium' | 'webkit';
 
 export interface CompileOptions {
     /** Whether the list may use the rules that can do harm: `trusted-*` scriptlets and `urlskip`. */
@@ -27,26 +27,33 @@ const CHARACTERS_PER_STEP = 8192;
 /** The longest rule of the public lists, which names over a thousand sites, is well under this. */
 const LINE_LIMIT = 100_000;
 
+// Three in four lines are of these two shapes.
 const HOST_RULE = /^\|\|[a-z\d][a-z\d.-]*[a-z\d]\^$/;
 const NAME_RULE = /^##[.#][a-zA-Z_][\w-]*$/;
-const COMMENT = /^(!|\[[a-z].*\]$|#(\s|#*$|[^#@?$%])|####)/i;
+const COMMENT = /^(!|\[[a-z].*\]$|#+(\s|$)|#[^#@?$%]|####)/i;
 const TITLE = /^[!#]\s*Title\s*:\s*(.{1,100})/i;
 
 class ListReader {
-    readonly network = new NetworkCompiler();
+    readonly network: NetworkCompiler;
     readonly cosmetic = new CosmeticCompiler();
     readonly skipped: SkippedLine[] = [];
     title: string | null = null;
     ruleCount = 0;
     private linesRead = 0;
+    private readonly conditions: Conditions;
 
-    constructor(readonly options: CompileOptions) {}
+    constructor(readonly options: CompileOptions) {
+        this.network = new NetworkCompiler(options.trusted);
+        this.conditions = new Conditions(options.platform);
+    }
 
     read(lines: string[]): void {
+        const { conditions } = this;
         for (let i = 0; i < lines.length; i++) {
             const line = lines[i].trim();
-            // Three in four lines are of these two shapes.
-            if (line.length > LINE_LIMIT) {
+            if (!conditions.hold) {
+                conditions.read(line);
+            } else if (line.length > LINE_LIMIT) {
                 this.count('tooLong', i);
             } else if (HOST_RULE.test(line)) {
                 this.network.addHostRule(line);
@@ -63,9 +70,26 @@ class ListReader {
 
     private readOther(line: string, i: number): void {
         if (line === '' || COMMENT.test(line)) {
+            // The fetch has replaced each one that may be followed.
+            if (isInclude(line)) {
+                this.count('unsupported', i);
+            }
             this.title ??= TITLE.exec(line)?.[1] ?? null;
+            this.conditions.read(line);
             return;
         }
+        const hosts = line[0] === '|' || line[0] === '/' ? null : hostsOnLine(line);
+        if (hosts === null) {
+            this.readRule(line, i);
+        } else if (typeof hosts === 'string') {
+            this.count(hosts, i);
+        } else {
+            hosts.forEach(host => this.network.addHostRule(`||${host}^`));
+            this.ruleCount += hosts.length;
+        }
+    }
+
+    private readRule(line: string, i: number): void {
         const cosmetic =
             line.includes('#') || line.includes('$$') ? parseCosmeticRule(line, this.options.trusted) : null;
         if (cosmetic === null || typeof cosmetic === 'string') {

@@ -1,12 +1,17 @@
 import { hostOf, siteOf } from '../address/url';
+import { type BoundedRegex, parseSlashedRegex } from './regex/bounded';
 
 const ASCII_NAME = /^([a-z\d_-]+(\.[a-z\d_-]+)*(\.\*)?|\[[\da-f:.]+\])$/;
 
-/** The sites on which a rule applies, by host or by `name.*` for every suffix. */
+const NAME_LIMIT = 253;
+
+/** The sites on which a rule applies: by host, by `name.*` for every suffix, or by `/regex/`. */
 export interface Scope {
     /** Empty means everywhere. */
     only: string[];
     except: string[];
+    /** The entries of both lists that are regexes, compiled. */
+    regexes?: Map<string, BoundedRegex>;
 }
 
 /**
@@ -49,19 +54,32 @@ export function namesOf(host: string, site: string = siteOf(host)): string[] {
 /** Reads `a.org|~b.a.org`. Null if any entry is not a host, since dropping it could widen the rule. */
 export function parseScope(text: string, separator: string): Scope | null {
     const scope: Scope = { only: [], except: [] };
-    for (const entry of text.toLowerCase().split(separator)) {
-        const trimmed = entry.trim();
+    const entries = text.includes('/') ? splitAroundRegexes(text, separator) : text.split(separator);
+    for (let i = 0; i < entries.length; i++) {
+        const trimmed = entries[i].trim();
         const negated = trimmed[0] === '~';
-        const name = asciiName(negated ? trimmed.slice(1) : trimmed);
+        const written = negated ? trimmed.slice(1) : trimmed;
+        const regex = written[0] === '/' ? parseHostRegex(written) : null;
+        const name = regex ? written : asciiName(written.toLowerCase());
         if (name === null) {
             return null;
+        }
+        if (regex) {
+            (scope.regexes ??= new Map()).set(name, regex);
         }
         (negated ? scope.except : scope.only).push(name);
     }
     return scope;
 }
 
-export function isInScope({ only, except }: Scope, names: string[]): boolean {
+/** Whether a rule can be filed under the sites of its scope, and found again by a host's names. */
+export function isKeyed({ only, regexes }: Scope): boolean {
+    return only.length > 0 && !regexes;
+}
+
+/** `hostNames` is what `namesOf` gives. */
+export function isInScope({ only, except, regexes }: Scope, hostNames: string[]): boolean {
+    const names = regexes ? hostNames.concat(regexesMatching(regexes, hostNames[0])) : hostNames;
     let included = only.length === 0;
     for (let i = 0; i < names.length; i++) {
         if (except.includes(names[i])) {
@@ -72,7 +90,25 @@ export function isInScope({ only, except }: Scope, names: string[]): boolean {
     return included;
 }
 
-function asciiName(name: string): string | null {
+function regexesMatching(regexes: Map<string, BoundedRegex>, host: string): string[] {
+    return Array.from(regexes).flatMap(([entry, regex]) => (regex.exec(host) ? entry : []));
+}
+
+function splitAroundRegexes(text: string, separator: string): string[] {
+    const entry = new RegExp(`(?:\\s*~?/[^/]*/)?[^${separator}]*[${separator}]`, 'g');
+    return (`${text}${separator}`.match(entry) ?? []).map(found => found.slice(0, -1));
+}
+
+/** One with a slash in it is meant for a path, and could match no host. AdGuard escapes the `|` of an alternative. */
+function parseHostRegex(entry: string): BoundedRegex | null {
+    return entry.indexOf('/', 1) === entry.length - 1 ? parseSlashedRegex(entry.replace(/\\\|/g, '|')) : null;
+}
+
+/** A lower-case host or `name.*` in punycode, or null if it is neither. */
+export function asciiName(name: string): string | null {
+    if (name.length > NAME_LIMIT) {
+        return null;
+    }
     if (ASCII_NAME.test(name)) {
         return name;
     }

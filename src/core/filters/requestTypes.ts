@@ -13,12 +13,16 @@ export const TYPE_BITS = {
     other: 1 << 10,
     document: 1 << 11,
     popup: 1 << 12,
-    generichide: 1 << 13,
-    specifichide: 1 << 14,
+    popunder: 1 << 13,
+    generichide: 1 << 14,
+    specifichide: 1 << 15,
+    genericblock: 1 << 16,
+    specificblock: 1 << 17,
 };
 
 export type RequestType = keyof typeof TYPE_BITS;
 
 /** What a rule that names no type applies to. */
 export const SUB_RESOURCES = TYPE_BITS.document - 1;
-export const PAGE_SWITCHES = TYPE_BITS.generichide | TYPE_BITS.specifichide;
+export const HIDING_SWITCHES = TYPE_BITS.generichide | TYPE_BITS.specifichide;
+export const BLOCKING_SWITCHES = TYPE_BITS.genericblock | TYPE_BITS.specificblock;

@@ -22,7 +22,7 @@ const ENTRIES_PER_BUCKET = 3;
 const ENTRIES_PER_STEP = 8192;
 const CONTINUES_KEY = /[a-z\d]/;
 
-function hashOf(key: string): number {
+export function hashOf(key: string): number {
     let hash = 0;
     for (let i = key.length - 1; i >= 0; i--) {
         hash = (hash * 131 + key.charCodeAt(i)) & 0x3fffffff;

@@ -3,7 +3,7 @@ import type { NetworkSections } from './network/compile';
 import type { RuleTable } from './ruleTable';
 
 /** Raise this when a list would compile differently. Stored snapshots of another format are compiled anew. */
-export const SNAPSHOT_FORMAT = 1;
+export const SNAPSHOT_FORMAT = 2;
 
 /** One list, compiled. */
 export type Snapshot = NetworkSections & CosmeticSections;
@@ -22,6 +22,7 @@ export interface StoredSection {
 
 const SECTION_KINDS: { [Name in keyof Snapshot]: Snapshot[Name] extends string ? 'lines' : 'table' } = {
     badfilters: 'lines',
+    blockingSwitches: 'lines',
     byHost: 'table',
     byPage: 'table',
     byToken: 'table',

@@ -50,6 +50,12 @@ export const browser = {
         timeout: { title: 'This site is not answering', hint: '{{site}} took too long. It may be busy.' },
         insecure: { title: 'This connection is not private', hint: '{{site}} could not prove who it is.' },
         redirectLoop: { title: 'This page goes round in circles', hint: '{{site}} redirected too many times.' },
+        blocked: {
+            title: 'This page is blocked',
+            hint: 'A filter rule stopped {{site}}. Such pages mostly serve ads, track people or deceive them.',
+            turnBack: 'Go back',
+            goOn: 'Continue',
+        },
         crashed: { title: 'This page stopped working', hint: '{{site}} crashed, or used too much memory.' },
         other: { title: 'This page did not load', hint: 'Something went wrong on the way to {{site}}.' },
     },

@@ -1,7 +1,8 @@
 import { originOf } from '../../core/address/url';
-import type { Platform } from '../../core/filters/compileList';
+import type { Platform } from '../../core/filters/directives';
 import { FilterEngine } from '../../core/filters/engine';
 import { guessType } from '../../core/filters/guessType';
+import { hostOfNormalised } from '../../core/filters/hosts';
 import type { RequestAnswer, ResourceRequest } from '../../services/webViewClient';
 import type { Web } from '../pages';
 import type { LivePage, Visit } from '../pages/livePage';
@@ -10,6 +11,8 @@ import type { Sites } from '../sites';
 import { Watched } from '../watched';
 import type { FilterLists } from './lists';
 import type { Reports } from './reports';
+import { RuleLists, type RuleListServices } from './ruleLists';
+import { answerWith } from './substitutes';
 
 const ALLOW: RequestAnswer = { action: 'allow' };
 const BLOCK: RequestAnswer = { action: 'block' };
@@ -18,21 +21,39 @@ export function platformOf({ port }: Web): Platform {
     return port.capabilities.blocking === 'ruleLists' ? 'webkit' : 'chromium';
 }
 
-/** Gives each sub-resource its verdict. Neither Redux nor React is on this path. */
+/** Gives each sub-resource its verdict, or has WebKit do so. Neither Redux nor React is on this path. */
 export class Blocker {
     /** Replaced whole when the lists change; the old one answers until then. */
     readonly engine = new Watched(new FilterEngine([]));
     private readonly trialEngines = new WeakMap<LivePage, FilterEngine>();
+    private readonly hostsLetThrough = { normal: new Set<string>(), incognito: new Set<string>() };
+    private ruleLists: RuleLists | null = null;
 
     constructor(
         private readonly web: Web,
-        lists: FilterLists,
+        lists: Pick<FilterLists, 'active'>,
         private readonly reports: Reports,
         private readonly settings: LiveSettings,
         private readonly sites: Sites,
+        private readonly services: RuleListServices,
     ) {
         lists.active.watch(active => this.engine.set(new FilterEngine(active)));
         web.setup.add({ options: page => ({ filtering: this.needsFiltering(page) }) });
+        web.pages.events.on('incognitoEnded', () => this.hostsLetThrough.incognito.clear());
+    }
+
+    /** For once the lists are loaded, and before any page is. */
+    async start(): Promise<void> {
+        if (platformOf(this.web) === 'webkit') {
+            this.ruleLists ??= new RuleLists(this.web, this.engine, this.services);
+            await this.ruleLists.load();
+        }
+    }
+
+    /** Resolves once the present rules hold for the next load. On iOS they may have to be compiled first. */
+    async settled(): Promise<void> {
+        await this.ruleLists?.update();
+        await this.web.setup.applyToAll();
     }
 
     /** The switch of the site in the address bar covers every frame in it, and beats every rule. */
@@ -52,22 +73,46 @@ export class Blocker {
         } else {
             this.trialEngines.delete(page);
         }
+        await this.ruleLists?.tryOut(page, this.trialEngines.get(page));
         await this.web.setup.apply(page);
     }
 
+    /** Lets the pages of a blocked host open, until the app or incognito closes. */
+    letThrough(url: string, incognito: boolean): void {
+        this.hostsLetThrough[incognito ? 'incognito' : 'normal'].add(hostOfNormalised(url));
+    }
+
+    isLetThrough(url: string, incognito: boolean): boolean {
+        return this.hostsLetThrough[incognito ? 'incognito' : 'normal'].has(hostOfNormalised(url));
+    }
+
     /** `page` is missing for a service worker's request, whose referrer is then all that names its site. */
-    judge({ url, headers, profile }: ResourceRequest, page: LivePage | undefined): RequestAnswer {
-        const { referer } = headers;
-        const visit = page?.visitFrom(referer);
+    judge(request: ResourceRequest, page: LivePage | undefined): RequestAnswer {
+        const { url, headers } = request;
+        const incognito = request.profile !== null;
+        const visit = page?.visitFrom(headers.referer);
+        const topOrigin = visit?.origin ?? originOf(headers.referer ?? '');
+        const frameUrl = frameUrlOf(visit, headers.referer);
         const type = guessType(url, headers);
-        const isOn = this.isOnFor(visit?.origin ?? originOf(referer ?? ''), profile !== null);
-        const verdict = isOn ? this.engineFor(page).match(url, frameUrlOf(visit, referer), type) : null;
-        if (page && visit && verdict?.blocked) {
-            this.reports.record(page, visit, { url, type, verdict });
-        } else if (page && visit && type === 'subdocument') {
+        // A preflight stands for the request that is to follow it.
+        const method = headers['access-control-request-method'] ?? request.method;
+
+        const engine = this.engineFor(page);
+        const isOn = this.isOnFor(topOrigin, incognito);
+        const found = isOn ? engine.match(url, frameUrl, type, method) : null;
+        const isSpared = found !== null && url.startsWith(`${topOrigin}/`) && this.isLetThrough(url, incognito);
+        const verdict = isSpared ? null : found;
+        if (page && visit && isOn) {
+            this.reports.record(page, visit, { url, type, verdict, frameUrl });
+        }
+        if (verdict?.blocked) {
+            const substitute = engine.substituteFor(url, frameUrl, type, method);
+            return substitute ? answerWith(substitute, request) : BLOCK;
+        }
+        if (page && visit && type === 'subdocument') {
             this.web.setup.expectFrame(page, visit, originOf(url));
         }
-        return verdict?.blocked ? BLOCK : ALLOW;
+        return ALLOW;
     }
 
     private needsFiltering({ upcoming, current, incognito }: LivePage): boolean {

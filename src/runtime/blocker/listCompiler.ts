@@ -1,4 +1,5 @@
-import { type CompiledList, compileList, type Platform } from '../../core/filters/compileList';
+import { type CompiledList, compileList } from '../../core/filters/compileList';
+import type { Platform } from '../../core/filters/directives';
 import type { ListSource } from '../../core/filters/list';
 import type { Services } from '../../services';
 import { runInSlices } from '../slices';

@@ -1,5 +1,6 @@
 import { createNanoEvents } from 'nanoevents';
 import { BLANK_URL, isWebUrl, withoutHash } from '../../core/address/url';
+import type { Verdict } from '../../core/filters/network/candidate';
 import type { Tab } from '../../core/tabs/tab';
 import type { LoadError, NavigationRequest, RequestAnswer, ResourceRequest } from '../../services/webViewClient';
 import { type LivePage, newVisit } from './livePage';
@@ -10,7 +11,9 @@ import type { PageSetup } from './setup';
 /** Why a tab shows one of our own pages in place of `url`. */
 export interface PageFailure {
     url: string;
-    reason: LoadError | 'crashed';
+    reason: LoadError | 'crashed' | 'blocked';
+    /** The filter rule behind `blocked`. */
+    verdict?: Verdict;
 }
 
 export interface Navigation extends Omit<NavigationRequest, 'tabId' | 'isMainFrame'> {

@@ -16,6 +16,8 @@ interface Events {
     admitted: (page: LivePage, opening: Opening, url: string) => void;
     /** The site's pop-up setting kept it shut. */
     withheld: (opening: Opening, url: string) => void;
+    /** One that had become a tab has turned out to be unwanted, and is to close. */
+    dismissed: (page: LivePage) => void;
 }
 
 /** A pop-up that names no address within this time is one that its opener means to fill in. */
@@ -50,6 +52,10 @@ export class Popups {
         });
         pages.events.on('released', page => this.unjudged.delete(page));
         navigator.addRule(({ page, url }) => (this.judge(page, url) ? null : { action: 'refuse' }));
+    }
+
+    dismiss(page: LivePage): void {
+        this.events.emit('dismissed', page);
     }
 
     addVeto(veto: PopupVeto): void {

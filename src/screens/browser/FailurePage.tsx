@@ -5,6 +5,7 @@ import { displayOrigin } from '../../core/address/display';
 import { useAttempt } from '../../hooks/useStore';
 import type { PageFailure } from '../../runtime/pages/navigator';
 import { reload } from '../../store/pages/thunks';
+import { BlockedPage } from '../blocker/BlockedPage';
 import { CertificateOverride } from '../pageTools/CertificateOverride';
 
 interface FailurePageProps {
@@ -13,9 +14,12 @@ interface FailurePageProps {
 }
 
 /** Says why a page did not load. */
-export function FailurePage({ tabId, failure: { reason, url } }: FailurePageProps): ReactElement {
+export function FailurePage({ tabId, failure: { reason, url, verdict } }: FailurePageProps): ReactElement {
     const { t } = useTranslation();
     const attempt = useAttempt();
+    if (verdict) {
+        return <BlockedPage url={url} verdict={verdict} />;
+    }
     return (
         <FullPageMessage
             icon={reason === 'offline' ? 'offline' : 'alert'}

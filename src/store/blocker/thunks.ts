@@ -44,7 +44,7 @@ export function changeRules(change: RuleChange, announcement: string): Thunk<Pro
 
         async function apply(step: RuleChange): Promise<void> {
             await runtime.customRules.change(step);
-            await runtime.web.setup.applyToAll();
+            await runtime.blocker.settled();
             await (tabId && runtime.web.port.commands.reload(tabId));
         }
 

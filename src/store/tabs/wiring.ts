@@ -25,6 +25,7 @@ function followPages({ runtime, dispatch, getState }: Wiring): void {
         const isNewTab = selectTab(getState(), id)?.url === NEW_TAB_URL;
         dispatch(tabs.actions.changed({ id, changes: { title: isNewTab ? '' : title.slice(0, TITLE_LIMIT) } }));
     });
+    popups.events.on('dismissed', ({ tabId }) => dispatch(closeTabs([tabId])));
     port.on('closeRequested', ({ tabId }) => pages.get(tabId)?.opening && dispatch(closeTabs([tabId])));
     popups.events.on('admitted', ({ tabId: id, incognito }, { openerId }) => {
         const groupId = selectTab(getState(), openerId)?.groupId ?? null;

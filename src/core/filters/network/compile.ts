@@ -1,14 +1,17 @@
 import type { Work } from '../../work';
+import { isKeyed } from '../hosts';
 import type { Problem } from '../problems';
+import { BLOCKING_SWITCHES } from '../requestTypes';
 import { type RuleTable, RuleTableBuilder } from '../ruleTable';
-import { parseOptions, type RuleOptions } from './options';
-import { isRegexPattern } from './pattern';
-import { inAscii, type NetworkRule, parseNetworkRule } from './rule';
-import { rarestToken } from './tokens';
+import { hostOfPattern } from './pattern';
+import { inAscii, type NetworkRule, parseNetworkRule, problemOf, rememberingOptions } from './rule';
+import { keyOf } from './tokens';
 
 /** Each network rule is in one of these, the first that fits. The plain strings hold one entry a line. */
 export interface NetworkSections {
     badfilters: string;
+    /** Exceptions that switch blocking off for a page. They are in another section too. */
+    blockingSwitches: string;
     /** By the host that is requested. */
     byHost: RuleTable;
     /** By the hosts of the pages on which the rule applies. */
@@ -20,7 +23,6 @@ export interface NetworkSections {
     unkeyed: string;
 }
 
-const WHOLE_HOST = /^\|\|([\w.-]*\w)(?:[\^/:]|$)/;
 const NOT_ASCII = /[^\0-~]/;
 const SCOPE_OPTION = /([$,](?:domain|from)=)[^,]*/i;
 
@@ -33,7 +35,10 @@ export class NetworkCompiler {
     private readonly exceptionTokens = new Set<string>();
     private readonly unkeyed: string[] = [];
     private readonly badfilters: string[] = [];
-    private readonly seenOptions = new Map<string, RuleOptions | Problem>();
+    private readonly blockingSwitches: string[] = [];
+    private readonly readOptions = rememberingOptions();
+
+    constructor(private readonly trusted: boolean) {}
 
     /** For a line that is known to be `||host^`, as most are. */
     addHostRule(line: string): void {
@@ -45,13 +50,17 @@ export class NetworkCompiler {
         if (typeof rule === 'string') {
             return rule;
         }
-        this.file(rule);
-        return null;
+        const problem = problemOf(rule, this.trusted);
+        if (!problem) {
+            this.file(rule);
+        }
+        return problem;
     }
 
     *build(): Work<NetworkSections> {
         return {
             badfilters: this.badfilters.join('\n'),
+            blockingSwitches: this.blockingSwitches.join('\n'),
             byHost: yield* this.byHost.build(),
             byPage: yield* this.byPage.build(),
             byToken: yield* this.byToken.build(),
@@ -61,27 +70,23 @@ export class NetworkCompiler {
         };
     }
 
-    private readonly readOptions = (text: string): RuleOptions | Problem => {
-        let options = this.seenOptions.get(text);
-        if (!options) {
-            options = parseOptions(text);
-            this.seenOptions.set(text, options);
-        }
-        return options;
-    };
-
-    private file({ text, pattern, isException, options: { badfilter, scope } }: NetworkRule): void {
+    private file(rule: NetworkRule): void {
+        const { text, pattern, isException } = rule;
+        const { badfilter, scope, types } = rule.options;
         const patternStart = isException ? 2 : 0;
         if (badfilter) {
             this.badfilters.push(text);
             return;
         }
-        const host = WHOLE_HOST.exec(pattern)?.[1];
-        if (host && host[0] !== '.') {
-            this.byHost.add(text, host.toLowerCase(), patternStart + 2);
+        if (types & BLOCKING_SWITCHES) {
+            this.blockingSwitches.push(text);
+        }
+        const host = hostOfPattern(pattern);
+        if (host) {
+            this.byHost.add(text, host, patternStart + 2);
             return;
         }
-        if (scope && scope.only.length > 0) {
+        if (scope && isKeyed(scope)) {
             const hosts = scope.only.concat(scope.except.map(name => `~${name}`)).join('|');
             const optionsStart = patternStart + pattern.length;
             const options = text.slice(optionsStart).replace(SCOPE_OPTION, (_, name: string) => name + hosts);
@@ -89,12 +94,12 @@ export class NetworkCompiler {
             this.byPage.addUnderHosts(text.slice(0, optionsStart) + options, scope.only, hostsStart);
             return;
         }
-        const key = isRegexPattern(pattern) ? null : rarestToken(pattern.toLowerCase(), this.tokenUses);
+        const key = keyOf(rule, this.tokenUses);
         if (!key) {
             this.unkeyed.push(text);
             return;
         }
-        this.byToken.add(text, key.token, patternStart + key.position);
+        this.byToken.add(text, key.token, key.position);
         this.tokenUses.set(key.token, (this.tokenUses.get(key.token) ?? 0) + 1);
         if (isException) {
             this.exceptionTokens.add(key.token);

@@ -1,7 +1,8 @@
-import { parseNetworkRule, splitOptions } from './rule';
+import { splitOptions } from './options';
+import { parseNetworkRule } from './rule';
 
 /** Options that say what a rule does, or on which pages, and not which requests it is for. */
-const REPLACED = /^(important|(domain|from|redirect|redirect-rule|rewrite|reason)=.*|empty|mp4)$/i;
+const REPLACED = /^(|important|(domain|from|redirect|redirect-rule|rewrite|reason)=.*|empty|mp4)$/i;
 
 /**
  * The exception that undoes a network rule, important or not, on one site or everywhere. Null if the text is no such

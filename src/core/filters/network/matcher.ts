@@ -3,10 +3,21 @@ import { hostAndParents, hostOfNormalised, namesOf } from '../hosts';
 import { type RequestType, TYPE_BITS } from '../requestTypes';
 import { rulesUnder, rulesUnderHost } from '../ruleTable';
 import { type ActiveList, linesOf } from '../snapshot';
-import { BLOCK, type Candidate, PARTY_SHIFT, type Probe, strongest, toCandidate, type Verdict } from './candidate';
+import {
+    ASKED_BITS,
+    BLOCK,
+    type Candidate,
+    PARTY_SHIFT,
+    type Probe,
+    strongest,
+    SWITCHED_OFF_SHIFT,
+    toCandidate,
+    type Verdict,
+} from './candidate';
 import type { NetworkSections } from './compile';
-import { FIRST_PARTY, THIRD_PARTY } from './options';
-import { identityOf, parseNetworkRule } from './rule';
+import { Exclusions } from './exclusions';
+import { type Effect, SAME_HOST, SAME_SITE, THIRD_PARTY } from './options';
+import type { NetworkRule } from './rule';
 import { BETWEEN_TOKENS } from './tokens';
 
 interface Target {
@@ -15,10 +26,9 @@ interface Target {
     candidates: Candidate[];
 }
 
-interface Page {
+interface Page extends Target {
     dottedSite: string;
     names: string[];
-    candidates: Candidate[];
 }
 
 /** Rules look at this much of a URL, so that a page cannot hold up the app with a huge one. */
@@ -29,9 +39,8 @@ const FEW_TOKENS = 24;
 
 /** Finds the network rule that decides a request, across all lists at the cost of one. */
 export class NetworkMatcher {
-    private readonly lists: ActiveList[];
-    private readonly disabled = new Set<string>();
-    private readonly disabledPatterns = new Set<string>();
+    private readonly exclusions: Exclusions;
+    private readonly hasSwitches: boolean;
     private readonly tokens: Set<string>;
     private readonly exceptionTokens: string[];
     private readonly unkeyed: Candidate[];
@@ -39,42 +48,57 @@ export class NetworkMatcher {
     private readonly byToken = new Map<string, Candidate[]>();
     private readonly targets = new Map<string, Target>();
     private readonly pages = new Map<string, Page>();
-    private lastFrameUrl = '';
-    private lastPage: Page;
+    private frameUrl = '';
+    private page: Page;
+    private switchedOff = 0;
 
     constructor(
-        lists: ActiveList[],
-        private readonly leftOut: ReadonlySet<string>,
+        private readonly lists: ActiveList[],
+        leftOut: ReadonlySet<string>,
     ) {
-        this.lists = lists;
-        for (const { source } of this.collect(list => linesOf(list.badfilters))) {
-            this.disabled.add(identityOf(source));
-            this.disabledPatterns.add(source.pattern || '*');
-        }
+        this.exclusions = new Exclusions(lists, leftOut);
+        this.hasSwitches = lists.some(list => list.snapshot.blockingSwitches !== '');
         this.tokens = new Set(linesOf(lists.map(list => list.snapshot.tokens).join('\n')));
         this.tokens.delete('');
         this.exceptionTokens = lists.flatMap(list => linesOf(list.snapshot.exceptionTokens));
         this.unkeyed = this.collect(list => linesOf(list.unkeyed));
-        this.lastPage = this.pageOf('');
+        this.page = this.pageOf('');
     }
 
     /** Both URLs are as the web view reports them. Null if no rule matches. */
-    match(fullUrl: string, frameUrl: string, type: RequestType): Verdict | null {
-        if (frameUrl !== this.lastFrameUrl) {
-            this.lastPage = this.pageOf(frameUrl);
-            this.lastFrameUrl = frameUrl;
+    match(url: string, frameUrl: string, type: RequestType, method: string): Verdict | null {
+        return this.search(url, frameUrl, TYPE_BITS[type] | ASKED_BITS.verdict, method, null);
+    }
+
+    /** All the rules and exceptions with a kind of effect that match a request. */
+    rulesWith(kind: Effect['kind'], url: string, frameUrl: string, type: RequestType, method: string): NetworkRule[] {
+        const all = new Set<NetworkRule>();
+        this.search(url, frameUrl, TYPE_BITS[type] | ASKED_BITS[kind], method, all);
+        return Array.from(all);
+    }
+
+    private search(
+        fullUrl: string,
+        frameUrl: string,
+        asked: number,
+        method: string,
+        all: Probe['all'],
+    ): Verdict | null {
+        if (frameUrl !== this.frameUrl) {
+            this.enter(frameUrl);
         }
-        const page = this.lastPage;
+        const { page } = this;
         const url = fullUrl.length > URL_LIMIT ? fullUrl.replace(/\/\/[^/]*@/, '//').slice(0, URL_LIMIT) : fullUrl;
         const lowerUrl = url.toLowerCase();
         const pathStart = lowerUrl.indexOf('/', 8);
         const origin = pathStart < 0 ? lowerUrl : lowerUrl.slice(0, pathStart);
-        const target = this.targets.get(origin) ?? this.addTarget(origin);
-        const party = target.dottedHost.endsWith(page.dottedSite) ? FIRST_PARTY : THIRD_PARTY;
-        const mask = TYPE_BITS[type] | (party << PARTY_SHIFT);
-        const probe: Probe = { url, lowerUrl, mask, pageNames: page.names };
+        const { dottedHost, candidates } = this.targets.get(origin) ?? this.addTarget(origin);
+        const party =
+            dottedHost === page.dottedHost ? SAME_HOST : dottedHost.endsWith(page.dottedSite) ? SAME_SITE : THIRD_PARTY;
+        const mask = asked | (party << PARTY_SHIFT) | this.switchedOff;
+        const probe: Probe = { url, lowerUrl, method, mask, pageNames: page.names, all };
 
-        let best = strongest(target.candidates, probe, null);
+        let best = strongest(candidates, probe, null);
         best = strongest(page.candidates, probe, best);
         best = strongest(this.unkeyedByMask.get(mask) ?? this.addUnkeyed(mask), probe, best);
         if (pathStart >= 0 && (best === null || best.rank !== BLOCK || this.mayBeExcepted(lowerUrl))) {
@@ -86,6 +110,16 @@ export class NetworkMatcher {
             }
         }
         return best === null ? null : best.verdict;
+    }
+
+    private enter(frameUrl: string): void {
+        this.frameUrl = frameUrl;
+        this.page = this.pageOf(frameUrl);
+        if (this.hasSwitches) {
+            const ifOff = (bit: number): number =>
+                this.search(frameUrl, frameUrl, bit | ASKED_BITS.verdict, 'GET', null) ? bit << SWITCHED_OFF_SHIFT : 0;
+            this.switchedOff = ifOff(TYPE_BITS.genericblock) | ifOff(TYPE_BITS.specificblock);
+        }
     }
 
     private mayBeExcepted(lowerUrl: string): boolean {
@@ -123,7 +157,7 @@ export class NetworkMatcher {
         const site = siteOf(host);
         const names = namesOf(host, site);
         const candidates = this.collect(list => names.flatMap(name => rulesUnderHost(list.byPage, name)));
-        return remember(this.pages, host, { dottedSite: `.${site}`, names, candidates });
+        return remember(this.pages, host, { dottedHost: `.${host}`, dottedSite: `.${site}`, names, candidates });
     }
 
     private underToken(token: string): Candidate[] {
@@ -135,11 +169,8 @@ export class NetworkMatcher {
         const candidates: Candidate[] = [];
         this.lists.forEach(({ id, snapshot }) =>
             find(snapshot).forEach(text => {
-                const rule = parseNetworkRule(text);
-                if (typeof rule === 'string' || this.leftOut.has(text)) {
-                    return;
-                }
-                if (!this.disabledPatterns.has(rule.pattern || '*') || !this.disabled.has(identityOf(rule))) {
+                const rule = this.exclusions.inForce(text);
+                if (rule) {
                     candidates.push(toCandidate(rule, id));
                 }
             }),

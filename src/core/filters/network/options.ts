@@ -1,29 +1,37 @@
 import { parseScope, type Scope } from '../hosts';
 import type { Problem } from '../problems';
-import { PAGE_SWITCHES, SUB_RESOURCES, TYPE_BITS } from '../requestTypes';
+import { BLOCKING_SWITCHES, HIDING_SWITCHES, SUB_RESOURCES, TYPE_BITS } from '../requestTypes';
 
-export const FIRST_PARTY = 1;
-export const THIRD_PARTY = 2;
-const ANY_PARTY = FIRST_PARTY | THIRD_PARTY;
+/** How the requested host stands to the page's. */
+export const SAME_HOST = 1;
+export const SAME_SITE = 2;
+export const THIRD_PARTY = 4;
+export const FIRST_PARTY = SAME_HOST | SAME_SITE;
+
+/** What a rule does other than block. In an exception, no value means every effect of the kind. */
+export interface Effect {
+    kind: 'redirect' | 'removeparam' | 'urlskip';
+    value: string;
+}
 
 /** What follows the `$` of a network rule. */
 export interface RuleOptions {
     types: number;
     parties: number;
+    /** The hosts of the pages. */
     scope: Scope | null;
+    /** The hosts that are requested. */
+    targets: Scope | null;
+    methods: Scope | null;
+    effect: Effect | null;
+    /** False where the effect is all that the rule has. */
+    blocks: boolean;
     important: boolean;
     badfilter: boolean;
     matchCase: boolean;
 }
 
-export const NO_OPTIONS: RuleOptions = {
-    types: SUB_RESOURCES,
-    parties: ANY_PARTY,
-    scope: null,
-    important: false,
-    badfilter: false,
-    matchCase: false,
-};
+export const NO_OPTIONS: RuleOptions = noOptions();
 
 const TYPES = new Map(
     Object.entries({
@@ -32,11 +40,13 @@ const TYPES = new Map(
         xhr: TYPE_BITS.xmlhttprequest,
         frame: TYPE_BITS.subdocument,
         beacon: TYPE_BITS.ping,
+        'object-subrequest': TYPE_BITS.object,
         doc: TYPE_BITS.document,
         ghide: TYPE_BITS.generichide,
         shide: TYPE_BITS.specifichide,
-        elemhide: PAGE_SWITCHES,
-        ehide: PAGE_SWITCHES,
+        elemhide: HIDING_SWITCHES,
+        ehide: HIDING_SWITCHES,
+        urlblock: BLOCKING_SWITCHES,
         all: SUB_RESOURCES | TYPE_BITS.document | TYPE_BITS.popup,
     }),
 );
@@ -45,18 +55,46 @@ const PARTIES = new Map([
     ['1p', FIRST_PARTY],
     ['third-party', THIRD_PARTY],
     ['3p', THIRD_PARTY],
+    ['strict-first-party', SAME_HOST],
+    ['strict1p', SAME_HOST],
+    ['strict-third-party', SAME_SITE | THIRD_PARTY],
+    ['strict3p', SAME_SITE | THIRD_PARTY],
 ]);
 const FLAGS = new Map<string, 'important' | 'badfilter' | 'matchCase'>([
     ['important', 'important'],
     ['badfilter', 'badfilter'],
     ['match-case', 'matchCase'],
 ]);
+const METHODS = /^(~?(connect|delete|get|head|options|patch|post|put)(\||$))+$/i;
+/** A comma that neither is escaped nor stands inside a regex's `{1,3}`. */
+const BETWEEN_OPTIONS = /(?<!\\),(?!\d*\})/;
+
+function noOptions(): RuleOptions {
+    return {
+        types: SUB_RESOURCES,
+        parties: FIRST_PARTY | THIRD_PARTY,
+        scope: null,
+        targets: null,
+        methods: null,
+        effect: null,
+        blocks: true,
+        important: false,
+        badfilter: false,
+        matchCase: false,
+    };
+}
+
+export function splitOptions(text: string): string[] {
+    return text.includes('/') ? text.split(BETWEEN_OPTIONS) : text.split(',');
+}
 
 export function parseOptions(text: string): RuleOptions | Problem {
-    const options = { ...NO_OPTIONS };
+    const options = noOptions();
+    const written = splitOptions(text);
     let wanted = 0;
     let unwanted = 0;
-    for (const option of text.toLowerCase().split(',')) {
+    for (let i = 0; i < written.length; i++) {
+        const option = written[i].toLowerCase();
         const negated = option[0] === '~';
         const name = negated ? option.slice(1) : option;
         const type = TYPES.get(name);
@@ -70,15 +108,72 @@ export function parseOptions(text: string): RuleOptions | Problem {
             options.parties &= negated ? ~party : party;
         } else if (flag) {
             options[flag] = true;
-        } else if (!options.scope && (option.startsWith('domain=') || option.startsWith('from='))) {
-            options.scope = parseScope(option.slice(option.indexOf('=') + 1), '|');
-            if (!options.scope) {
-                return 'domain';
-            }
         } else {
-            return 'option';
+            const [key] = option.split('=', 1);
+            const problem = readValue(options, key, written[i].slice(key.length + 1));
+            if (problem) {
+                return problem;
+            }
         }
     }
-    options.types = (wanted || SUB_RESOURCES) & ~unwanted;
+    const changesAddress = options.effect !== null && options.effect.kind !== 'redirect';
+    options.types = (wanted || (changesAddress ? TYPE_BITS.document : SUB_RESOURCES)) & ~unwanted;
+    // Neither web view lets the app send a sub-resource to another address.
+    if (changesAddress && !(options.types & TYPE_BITS.document)) {
+        return 'unsupported';
+    }
     return options.types && options.parties ? options : 'option';
+}
+
+function readValue(options: RuleOptions, name: string, value: string): Problem | null {
+    switch (name) {
+        case 'domain':
+        case 'from':
+            return setScope(options, 'scope', value);
+        case 'to':
+            return setScope(options, 'targets', value);
+        case 'denyallow':
+            return setScope(options, 'targets', value.replace(/^|\|/g, '$&~'));
+        case 'method':
+            return METHODS.test(value) ? setScope(options, 'methods', value) : 'option';
+        case 'redirect':
+        case 'rewrite':
+            return setEffect(options, { kind: 'redirect', value }, true);
+        case 'redirect-rule':
+            return setEffect(options, { kind: 'redirect', value }, false);
+        case 'empty':
+        case 'mp4':
+            return setEffect(options, { kind: 'redirect', value: name + value }, true);
+        case 'removeparam':
+        case 'queryprune':
+            return setEffect(options, { kind: 'removeparam', value }, false);
+        case 'urlskip':
+            return setEffect(options, { kind: 'urlskip', value }, false);
+        default:
+            // These two are notes to the reader.
+            return name === 'reason' || /^_+$/.test(name) ? null : unknownOption(name);
+    }
+}
+
+function unknownOption(name: string): Problem {
+    const beyondReach =
+        /^(app|cname|content|cookie|csp|(request)?header|hls|inline-(font|script)|ipaddress|(json|xml)prune|network|permissions|referrerpolicy|removeheader|replace|stealth|ur[il]transform)$/;
+    return beyondReach.test(name) ? 'unsupported' : 'option';
+}
+
+function setScope(options: RuleOptions, field: 'scope' | 'targets' | 'methods', value: string): Problem | null {
+    if (options[field]) {
+        return 'option';
+    }
+    options[field] = parseScope(value, '|');
+    return options[field] ? null : 'domain';
+}
+
+function setEffect(options: RuleOptions, effect: Effect, blocks: boolean): Problem | null {
+    if (options.effect) {
+        return 'option';
+    }
+    options.effect = effect;
+    options.blocks = blocks;
+    return null;
 }

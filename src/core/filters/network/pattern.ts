@@ -1,8 +1,37 @@
+import { boundedRegex } from '../regex/bounded';
+
 export type UrlTest = (url: string) => boolean;
 
 const HOST_START = '^[a-z][a-z\\d+.-]*://(?:[^/?#]*@)?(?![^/?#]*@)(?:[^/?#]*?\\.)??';
 const SEPARATOR = '(?:[^\\w.%-]|$)';
 const BARE_HOST = /^\|\|[\w.-]*\w$/;
+
+const HOST_ONLY = /^\|\|\w[\w.-]*\w\^?$/;
+const WHOLE_HOST = /^\|\|((?:[\w-][\w.-]*)?\w)(?:[\^/:]|$)/;
+/** With none of these, a regex that matches the start of a URL matches the URL. */
+const LOOKS_AHEAD = /\$|\\b|\(\?!/i;
+
+/** A pattern that is not a regex, taken apart. */
+export interface Wildcards {
+    /** `|` for the start of the URL, `||` for that of a host, or nothing. */
+    start: string;
+    /** What stands between the asterisks. */
+    pieces: string[];
+    reachesEnd: boolean;
+}
+
+export function isHostPattern(pattern: string): boolean {
+    return HOST_ONLY.test(pattern);
+}
+
+/** The host that every matching URL has, or has a subdomain of. */
+export function hostOfPattern(pattern: string): string | undefined {
+    return WHOLE_HOST.exec(pattern)?.[1].toLowerCase();
+}
+
+export function escapeForRegex(text: string): string {
+    return text.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&');
+}
 
 export function isRegexPattern(pattern: string): boolean {
     return pattern.length > 2 && pattern[0] === '/' && pattern[pattern.length - 1] === '/';
@@ -14,11 +43,12 @@ export function literalOf(pattern: string): string {
     return pieces.reduce((longest, piece) => (piece.length > longest.length ? piece : longest), '');
 }
 
-/** Without `matchCase`, the test expects a URL in lower case. */
-export function compilePattern(pattern: string, matchCase: boolean): UrlTest {
+/** Without `matchCase`, the test expects a URL in lower case. Null for a regex that is faulty or could hang. */
+export function compilePattern(pattern: string, matchCase: boolean): UrlTest | null {
     if (isRegexPattern(pattern)) {
-        const regex = new RegExp(pattern.slice(1, -1), matchCase ? '' : 'i');
-        return url => regex.test(url);
+        const regex = boundedRegex(pattern.slice(1, -1), matchCase ? '' : 'i');
+        const end = LOOKS_AHEAD.test(pattern) ? undefined : regex?.reach;
+        return regex && (url => regex.exec(url.slice(0, end)) !== null);
     }
     // The parts between wildcards are found one after another. One regex with `.*` would backtrack without bound.
     const parts = partsOf(matchCase ? pattern : pattern.toLowerCase()).map(source => new RegExp(source, 'g'));
@@ -35,19 +65,22 @@ export function compilePattern(pattern: string, matchCase: boolean): UrlTest {
     };
 }
 
-function partsOf(pattern: string): string[] {
+export function wildcardsOf(pattern: string): Wildcards {
     const whole = BARE_HOST.test(pattern) ? `${pattern}^` : pattern;
     const [, start, body, end] = /^(\|{0,2})(.*?)(\|?)$/.exec(whole) ?? ['', '', whole, ''];
-    const parts = (start === '||' ? body.replace(/^\./, '') : body)
-        .split('*')
-        .map(part => part.replace(/[$()+.?[\\\]{|}]/g, '\\$&').replace(/\^/g, () => SEPARATOR));
+    return { start, pieces: (start === '||' ? body.replace(/^\./, '') : body).split('*'), reachesEnd: end !== '' };
+}
+
+function partsOf(pattern: string): string[] {
+    const { start, pieces, reachesEnd } = wildcardsOf(pattern);
+    const parts = pieces.map(piece => piece.split('^').map(escapeForRegex).join(SEPARATOR));
     parts[0] = ['', '^', HOST_START][start.length] + parts[0];
-    parts[parts.length - 1] += end && '$';
+    parts[parts.length - 1] += reachesEnd ? '$' : '';
     return parts.filter(part => part !== '');
 }
 
 /** The runs of plain characters that lie outside every group, class and repetition. */
-function regexLiterals(source: string): string[] {
+export function regexLiterals(source: string): string[] {
     const runs = [''];
     let depth = 0;
     for (const atom of source.match(/\\(?:x..|u....|c.|k<.*?>|\d+|.)|\[(?:\\.|[^\]\\])*\]|\{[\d,]+\}|./g) ?? []) {

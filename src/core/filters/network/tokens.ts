@@ -1,3 +1,11 @@
+import { isRegexPattern, regexLiterals } from './pattern';
+import type { NetworkRule } from './rule';
+
+interface Key {
+    token: string;
+    position: number;
+}
+
 /** A token is a run of letters and digits. */
 export const BETWEEN_TOKENS = /[^a-z\d]+/;
 
@@ -9,11 +17,26 @@ const COMMON = new Set(
     ).split(' '),
 );
 
+/** The token to file a rule under, and where it stands in the rule. */
+export function keyOf({ text, pattern, isException, options }: NetworkRule, uses: Map<string, number>): Key | null {
+    const isRegex = isRegexPattern(pattern);
+    const inPattern = isRegex ? null : rarestToken(pattern.toLowerCase(), uses);
+    if (inPattern) {
+        inPattern.position += isException ? 2 : 0;
+        return inPattern;
+    }
+    const { kind, value = '' } = options.effect ?? {};
+    const literals = isRegex ? regexLiterals(pattern.slice(1, -1)) : [];
+    const parameter = kind === 'removeparam' && /^[\w-]+$/.test(value) ? `&${value}=` : '';
+    const token = rarestToken([...literals, parameter].join('*').toLowerCase(), uses)?.token;
+    return token ? { token, position: text.toLowerCase().search(`${token}(?![a-z\\d])`) } : null;
+}
+
 /**
- * The token to file a lower-case pattern under: the least used of those that must stand whole in a matching URL.
+ * The least used of a lower-case pattern's tokens, among those that must stand whole in a matching URL.
  * `/ads/banner` has only `ads`, as the URL could go on with `banners`.
  */
-export function rarestToken(pattern: string, uses: Map<string, number>): { token: string; position: number } | null {
+function rarestToken(pattern: string, uses: Map<string, number>): Key | null {
     const tokens = pattern.split(BETWEEN_TOKENS);
     let best = null;
     let bestCost = Infinity;
