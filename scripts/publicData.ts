@@ -13,6 +13,17 @@ export interface RecordedRequest {
 /** The folder of public lists, requests and articles that docs/development.md describes, if there is one. */
 export const PUBLIC_DATA = process.env.WINNOW_DATA;
 
+export const PUBLIC_LISTS = [
+    'easylist',
+    'easyprivacy',
+    'easylist-cookie',
+    'ubo-filters',
+    'ubo-privacy',
+    'ubo-unbreak',
+    'ubo-quick-fixes',
+    'adguard-mobile',
+];
+
 function readPacked(path: string): string {
     if (!PUBLIC_DATA) {
         throw new Error('Set WINNOW_DATA to the folder of public data. See docs/development.md.');
