@@ -22,6 +22,8 @@ export interface Conditions {
     /** How far the user has set the wall clock wrong. */
     clockErrorMs: number;
     clipboard: string;
+    /** Whether the keyboard may learn from the app's field that last had the focus. */
+    keyboardLearns: boolean;
     /** The address of the picture that is held up to the camera, if any. */
     cameraSubject: string;
     isCameraBusy: boolean;
@@ -46,6 +48,7 @@ export class Phone {
         skippedMs: 0,
         clockErrorMs: 0,
         clipboard: '',
+        keyboardLearns: true,
         cameraSubject: '',
         isCameraBusy: false,
         deniedPermissions: [],

@@ -5,6 +5,7 @@ import { useProvided } from './useProvided';
 interface Device {
     onBack(listener: () => boolean): () => void;
     tick(): void;
+    setKeyboardLearning(allowed: boolean): void;
 }
 
 export const DeviceContext = createContext<Device | null>(null);

@@ -30,4 +30,5 @@ export const shell: Shell = {
     openDefaultBrowserSettings: () => NativeShell.openDefaultBrowserSettings(),
     openInApp: (url, packageName) => NativeShell.openInApp(url, packageName),
     tick: () => NativeShell.tick(),
+    setKeyboardLearning: allowed => NativeShell.setKeyboardLearning(allowed),
 };

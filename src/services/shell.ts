@@ -18,4 +18,6 @@ export interface Shell {
     openInApp(url: string, packageName: string | null): Promise<boolean>;
     /** A light haptic tick. */
     tick(): void;
+    /** Says whether the keyboard may remember what is typed into the field of ours that has the focus. */
+    setKeyboardLearning(allowed: boolean): void;
 }

@@ -7,7 +7,7 @@ const HANDOVERS = ['link', 'text', 'search'] as const;
 
 /** The operating system: what it permits, what other apps send, and what it was asked to show. */
 export function SystemGroup({ phone }: PanelProps): ReactElement {
-    const { deniedPermissions: denied, systemShows, clipboard } = phone.now;
+    const { deniedPermissions: denied, systemShows, clipboard, keyboardLearns } = phone.now;
     const [text, setText] = useState('');
 
     function permit(name: SystemPermission, isGranted: boolean): void {
@@ -48,6 +48,7 @@ export function SystemGroup({ phone }: PanelProps): ReactElement {
                     value={clipboard}
                     onChange={event => phone.set({ clipboard: event.target.value })}
                 />
+                {!keyboardLearns && <p>The keyboard is not learning.</p>}
                 <p role="status">{systemShows && `The system shows: ${systemShows}`}</p>
             </Group>
         </>

@@ -81,6 +81,7 @@ export function createPhoneServices(
                 return isTaken;
             },
             tick() {},
+            setKeyboardLearning: keyboardLearns => phone.set({ keyboardLearns }),
         },
     };
 }

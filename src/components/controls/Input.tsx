@@ -1,6 +1,8 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { DeviceContext } from '../../context/DeviceContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useProvided } from '../../context/useProvided';
 import { FONT_SIZE, TOUCH_SIZE } from '../../theme/tokens';
 import { CODE_FONT } from '../display/Text';
 
@@ -12,20 +14,25 @@ export interface InputProps extends TextInputProps {
 }
 
 /** A bare text input in the theme's colours. */
-export function Input({ label, content = 'words', style, ...rest }: InputProps): ReactElement {
+export function Input({ label, content = 'words', style, onFocus, ...rest }: InputProps): ReactElement {
     const theme = useTheme();
+    const device = useProvided(DeviceContext);
     const isWords = content === 'words';
     return (
         <TextInput
             aria-label={label}
             autoCapitalize={isWords ? 'sentences' : 'none'}
-            autoCorrect={isWords}
+            autoCorrect={isWords && !theme.isPrivate}
             spellCheck={isWords}
             keyboardType={content === 'address' ? 'url' : 'default'}
             keyboardAppearance={theme.scheme}
             placeholderTextColor={theme.muted}
             cursorColor={theme.accent}
             disableFullscreenUI
+            onFocus={event => {
+                device.setKeyboardLearning(!theme.isPrivate);
+                onFocus?.(event);
+            }}
             {...rest}
             style={[styles.input, content === 'code' && styles.code, { color: theme.text }, style]}
         />

@@ -8,6 +8,7 @@ export interface Spec extends TurboModule {
     openDefaultBrowserSettings(): Promise<void>;
     openInApp(url: string, packageName: string | null): Promise<boolean>;
     tick(): void;
+    setKeyboardLearning(allowed: boolean): void;
     sinceBoot(): number;
     /** Resolves from another thread, and so behind whatever is waiting for the JavaScript thread. */
     roundTrip(): Promise<void>;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components';
 import { useTheme } from '../../context/ThemeContext';
-import { isWebUrl } from '../../core/address/url';
+import { isWebUrl, NEW_TAB_URL } from '../../core/address/url';
 import { useAppSelector, useAttempt } from '../../hooks/useStore';
 import { selectIsLoading, selectShownUrl } from '../../store/pages/selectors';
 import { reload, stopLoading } from '../../store/pages/thunks';
@@ -37,7 +37,11 @@ export function AddressBar(): ReactElement {
     return (
         <View style={[styles.bar, { borderColor: theme.border }]}>
             <View style={[styles.pill, { backgroundColor: theme.raised }]}>
-                <AddressField url={url} leading={<ConnectionButton />} trailing={controls} />
+                {url === NEW_TAB_URL ? (
+                    <AddressField url="" />
+                ) : (
+                    <AddressField url={url} leading={<ConnectionButton />} trailing={controls} />
+                )}
             </View>
             <LoadProgress />
         </View>

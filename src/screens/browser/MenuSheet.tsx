@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../components';
 import { ActionGrid } from './menu/ActionGrid';
+import { PageHeader } from './menu/PageHeader';
 
 interface MenuSheetProps {
     onClose(): void;
@@ -12,6 +13,7 @@ export function MenuSheet({ onClose }: MenuSheetProps): ReactElement {
     const { t } = useTranslation();
     return (
         <Sheet label={t('browser.actions.menu')} onClose={onClose}>
+            <PageHeader />
             <ActionGrid />
         </Sheet>
     );

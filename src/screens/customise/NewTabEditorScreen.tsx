@@ -1,11 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, Screen, Section, Tile } from '../../components';
+import { IconButton, Screen, Section } from '../../components';
 import { displayOrigin } from '../../core/address/display';
 import type { Shortcut } from '../../core/settings';
 import { useSetting } from '../../hooks/useSetting';
 import { useAttempt } from '../../hooks/useStore';
 import { removeShortcut } from '../../store/shortcuts/thunks';
+import { SiteIcon } from '../library/SiteIcon';
 import { SECTION_RULES, SECTIONS } from '../newTab/sections';
 import { ShortcutDialog } from '../newTab/ShortcutDialog';
 import { LayoutEditor } from './LayoutEditor';
@@ -37,7 +38,7 @@ export function NewTabEditorScreen(): ReactElement {
                     describe={url => ({
                         title: byUrl[url].title,
                         detail: displayOrigin(url),
-                        leading: <Tile icon="globe" />,
+                        leading: <SiteIcon url={url} />,
                     })}
                     onChange={urls => setTiles(urls.map(url => byUrl[url]))}
                     onRemove={url => attempt(removeShortcut(url))}

@@ -9,6 +9,7 @@ import { openUrl } from '../../store/pages/thunks';
 import { removeShortcut } from '../../store/shortcuts/thunks';
 import { openInBackground } from '../../store/tabs/thunks';
 import { SPACE } from '../../theme/tokens';
+import { SiteIcon } from '../library/SiteIcon';
 import { ShortcutDialog } from './ShortcutDialog';
 
 type Overlay = { kind: 'menu'; shortcut: Shortcut } | { kind: 'edit'; shortcut?: Shortcut };
@@ -55,7 +56,7 @@ export function Shortcuts(): ReactElement {
                         onPress={() => attempt(openUrl(shortcut.url))}
                         onLongPress={() => setOverlay({ kind: 'menu', shortcut })}
                         style={styles.item}>
-                        <Tile icon="globe" size={TILE_SIZE} />
+                        <SiteIcon url={shortcut.url} size={TILE_SIZE} />
                         <Text size="small" numberOfLines={1} style={styles.name}>
                             {shortcut.title}
                         </Text>

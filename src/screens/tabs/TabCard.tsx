@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, Icon, IconButton, Text, Tile, Touchable } from '../../components';
+import { Card, Icon, IconButton, Text, Touchable } from '../../components';
 import { DeviceContext } from '../../context/DeviceContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useProvided } from '../../context/useProvided';
@@ -10,6 +10,7 @@ import { useAppDispatch, useAppSelector, useAttempt } from '../../hooks/useStore
 import { showTab } from '../../store/tabs/thunks';
 import { closeWithUndo } from '../../store/tabs/undo';
 import { RADIUS, TOUCH_SIZE } from '../../theme/tokens';
+import { SiteIcon } from '../library/SiteIcon';
 import { Draggable, LIFT_AFTER_MS } from './drag/Draggable';
 import { tabName } from './tabName';
 import { Thumbnail } from './Thumbnail';
@@ -24,7 +25,7 @@ export function TabLabel({ tab }: Pick<TabCardProps, 'tab'>): ReactElement {
     const { t } = useTranslation();
     return (
         <View style={styles.label}>
-            <Tile icon="globe" size={22} />
+            <SiteIcon url={tab.url} size={22} />
             <Text size="small" weight="medium" numberOfLines={1} style={styles.title}>
                 {tabName(tab, t)}
             </Text>
