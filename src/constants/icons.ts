@@ -43,9 +43,11 @@ import List from 'lucide-react-native/icons/list';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import Menu from 'lucide-react-native/icons/menu';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Mic from 'lucide-react-native/icons/mic';
+import Minimize2 from 'lucide-react-native/icons/minimize-2';
 import Minus from 'lucide-react-native/icons/minus';
 import Monitor from 'lucide-react-native/icons/monitor';
 import Music from 'lucide-react-native/icons/music';
@@ -134,6 +136,7 @@ export const ICONS = {
     minus: Minus,
     more: Ellipsis,
     music: Music,
+    narrow: Minimize2,
     newFolder: FolderPlus,
     newTab: SquarePlus,
     offline: WifiOff,
@@ -170,6 +173,7 @@ export const ICONS = {
     update: RefreshCw,
     upload: Upload,
     video: Film,
+    widen: Maximize2,
     wifi: Wifi,
 };
 

@@ -8,6 +8,7 @@ import { listCompiler } from './blocker/listCompiler';
 import { FilterLists } from './blocker/lists';
 import { keepListsFresh } from './blocker/listUpdates';
 import { applyNetworkRules } from './blocker/networkRules';
+import { ElementPicker } from './blocker/picker';
 import { Reports } from './blocker/reports';
 import { ruleSuspects } from './blocker/ruleSuspects';
 import { askAboutSubscribeLinks } from './blocker/subscribeLinks';
@@ -37,6 +38,7 @@ export interface Runtime extends Downloading {
     keepsakes: Keepsakes;
     lists: FilterLists;
     pageTools: PageTools;
+    picker: ElementPicker;
     prompts: Prompts;
     reports: Reports;
     settings: LiveSettings;
@@ -99,6 +101,7 @@ export function createRuntime(services: Services, storage: Storage, defaults: De
         keepsakes: new Keepsakes(web, storage.tabs),
         lists,
         pageTools: createPageTools({ web, prompts, settings, sites, services }),
+        picker: new ElementPicker(web),
         prompts,
         reports,
         settings,

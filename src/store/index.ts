@@ -5,6 +5,7 @@ import { wireLibrary } from './library/wiring';
 import { reportFailure } from './notice/thunks';
 import { wirePages } from './pages/wiring';
 import { wirePageTools } from './pageTools/wiring';
+import { wirePicker } from './picker/wiring';
 import { reducer } from './reducer';
 import { wireSettings } from './settings/wiring';
 import { wireTabs } from './tabs/wiring';
@@ -35,6 +36,7 @@ export function createStore(environment: Environment): AppStore {
     wireLibrary(wiring);
     wirePages(wiring);
     wirePageTools(wiring);
+    wirePicker(wiring);
     wireSettings(wiring);
     wireTabs(wiring);
     return store;

@@ -6,6 +6,7 @@ import { notice } from './notice/slice';
 import { overlay } from './overlay/slice';
 import { pages, prompts, views } from './pages/slice';
 import { connections, pageSearch } from './pageTools/slice';
+import { picking } from './picker/slice';
 import { settings, sites } from './settings/slice';
 import { tabGroups, tabs } from './tabs/slice';
 
@@ -18,6 +19,7 @@ export const reducer = combineReducers({
     overlay: overlay.reducer,
     pages: pages.reducer,
     pageSearch: pageSearch.reducer,
+    picking: picking.reducer,
     prompts: prompts.reducer,
     settings: settings.reducer,
     sites: sites.reducer,

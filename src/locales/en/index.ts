@@ -8,6 +8,7 @@ import { address, bookmarks, history, library } from './library';
 import { licences } from './licences';
 import { pageTools } from './pageTools';
 import { permissions } from './permissions';
+import { picker } from './picker';
 import { scanner } from './scanner';
 import { settings } from './settings';
 import { tabs } from './tabs';
@@ -26,6 +27,7 @@ export const en = {
     licences,
     pageTools,
     permissions,
+    picker,
     scanner,
     settings,
     tabs,

@@ -9,6 +9,7 @@ import { useAppDispatch, useAppSelector, useAttempt } from '../../hooks/useStore
 import { selectShownUrl } from '../../store/pages/selectors';
 import { backStep } from '../../store/pages/thunks';
 import { selectIsIncognito } from '../../store/tabs/selectors';
+import { PickerBar } from '../blocker/picker/PickerBar';
 import { DiagnosisBar } from '../blocker/report/DiagnosisBar';
 import { OfferedDownload } from '../downloads/OfferedDownload';
 import { FindBar } from '../pageTools/FindBar';
@@ -25,6 +26,7 @@ function Browser(): ReactElement {
     const dispatch = useAppDispatch();
     const attempt = useAttempt();
     const isNewTab = useAppSelector(state => selectShownUrl(state) === NEW_TAB_URL && !state.tabs.split);
+    const isPicking = useAppSelector(state => state.picking !== null);
     const isFinding = useAppSelector(state => state.pageSearch !== null);
 
     useSystemBack(() => {
@@ -46,7 +48,7 @@ function Browser(): ReactElement {
             {!isNewTab && <AddressBar />}
             <PageLayer />
             <DiagnosisBar />
-            {isFinding ? <FindBar /> : <Toolbar />}
+            {isPicking ? <PickerBar /> : isFinding ? <FindBar /> : <Toolbar />}
             <BrowserOverlays />
             <OfferedDownload from="page" />
             <PagePrompts />

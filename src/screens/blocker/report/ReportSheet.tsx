@@ -81,7 +81,7 @@ export function ReportSheet({ onClose }: ReportSheetProps): ReactElement {
             </Card>
             {isOn && <Tallies />}
             {isOn && <BlockedHosts onShowAll={() => leaveFor('Requests')} />}
-            <ReportTools onOpenBlocker={() => leaveFor('Blocker')} />
+            <ReportTools isBlocking={isOn} onOpenBlocker={() => leaveFor('Blocker')} />
         </Sheet>
     );
 }

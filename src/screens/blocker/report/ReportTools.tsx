@@ -3,13 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { Dialog, Row, Rows } from '../../../components';
 import { useAttempt } from '../../../hooks/useStore';
 import { startTroubleshooting } from '../../../store/blocker/thunks';
+import { PickerRow } from '../picker/PickerRow';
 
 interface ReportToolsProps {
+    isBlocking: boolean;
     onOpenBlocker(): void;
 }
 
 /** What the user can do about the page, at the foot of its report. */
-export function ReportTools({ onOpenBlocker }: ReportToolsProps): ReactElement {
+export function ReportTools({ isBlocking, onOpenBlocker }: ReportToolsProps): ReactElement {
     const { t } = useTranslation();
     const attempt = useAttempt();
     const [isExplaining, setExplaining] = useState(false);
@@ -17,6 +19,7 @@ export function ReportTools({ onOpenBlocker }: ReportToolsProps): ReactElement {
     return (
         <>
             <Rows>
+                {isBlocking && <PickerRow />}
                 <Row icon="repair" title={t('blocker.repair.title')} onPress={() => setExplaining(true)} />
                 <Row icon="list" title={t('blocker.title')} onPress={onOpenBlocker} />
             </Rows>
