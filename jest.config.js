@@ -1,4 +1,4 @@
-const ES_MODULES_ONLY = ['mime', 'pretty-bytes', '@exodus', 'css-what', 'entities', 'nanoevents', 'qr/'];
+const ES_MODULES_ONLY = ['mime', 'pretty-bytes', '@exodus', '@noble', 'css-what', 'entities', 'nanoevents', 'qr/'];
 const NEED_BABEL = [
     ...ES_MODULES_ONLY,
     '[^/]*react-native',

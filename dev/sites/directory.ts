@@ -1,6 +1,7 @@
 export const DEMO_SITES = {
     'Harbour Times': 'http://news.localhost/',
     'Island Forum': 'http://forum.localhost/',
+    'Script Shelf': 'http://scripts.localhost/',
     'Island Archive': 'http://files.localhost/',
     'Harbour Office': 'https://office.localhost/',
 };

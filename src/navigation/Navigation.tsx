@@ -5,6 +5,7 @@ import { OverlayHost } from '../components';
 import { useTheme } from '../context/ThemeContext';
 import { useAppDispatch } from '../hooks/useStore';
 import { Notices } from '../screens/shell/Notices';
+import { ScriptReview } from '../screens/userscripts/review/ScriptReview';
 import { browserWanted } from '../store/overlay/slice';
 import { Screens } from './Screens';
 
@@ -31,6 +32,7 @@ export function Navigation(): ReactElement {
         <NavigationContainer ref={navigation} theme={theme} documentTitle={{ enabled: false }}>
             <OverlayHost>
                 <Screens />
+                <ScriptReview />
             </OverlayHost>
             <Notices />
         </NavigationContainer>

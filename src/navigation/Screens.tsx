@@ -23,6 +23,10 @@ import { ScannerScreen } from '../screens/scanner/ScannerScreen';
 import { SearchEngineScreen } from '../screens/settings/SearchEngineScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TabsScreen } from '../screens/tabs/TabsScreen';
+import { ScriptScreen } from '../screens/userscripts/detail/ScriptScreen';
+import { ScriptValueScreen } from '../screens/userscripts/detail/ScriptValueScreen';
+import { ScriptEditorScreen } from '../screens/userscripts/ScriptEditorScreen';
+import { UserscriptsScreen } from '../screens/userscripts/UserscriptsScreen';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -49,9 +53,13 @@ export function Screens(): ReactElement {
             <Stack.Screen name="NewTabEditor" getComponent={() => NewTabEditorScreen} />
             <Stack.Screen name="Requests" getComponent={() => RequestsScreen} />
             <Stack.Screen name="Scanner" getComponent={() => ScannerScreen} />
+            <Stack.Screen name="Script" getComponent={() => ScriptScreen} />
+            <Stack.Screen name="ScriptEditor" getComponent={() => ScriptEditorScreen} />
+            <Stack.Screen name="ScriptValue" getComponent={() => ScriptValueScreen} />
             <Stack.Screen name="SearchEngine" getComponent={() => SearchEngineScreen} />
             <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
             <Stack.Screen name="Tabs" getComponent={() => TabsScreen} />
+            <Stack.Screen name="Userscripts" getComponent={() => UserscriptsScreen} />
         </Stack.Navigator>
     );
 }

@@ -7,6 +7,8 @@ export interface FetchOptions extends Partial<HttpRequest> {
     beforeHop?(url: string): Promise<Record<string, string>>;
     /** Called with each hop's answer, the last one too. */
     afterHop?(url: string, head: HttpHead): Promise<void>;
+    /** Off, a redirect is given as the answer. */
+    follows?: boolean;
     signal?: AbortSignal;
 }
 
@@ -43,7 +45,7 @@ function nextHop(request: HttpRequest, status: number, url: string): HttpRequest
 
 /** Sends a request and follows its redirects. No credential follows one to another origin. Close the body after. */
 export async function fetchFollowing(http: Http, options: FetchOptions): Promise<HttpResponse> {
-    const { beforeHop, afterHop, signal, ...given } = options;
+    const { beforeHop, afterHop, follows = true, signal, ...given } = options;
     let request: HttpRequest = { method: 'GET', headers: {}, timeout: SILENCE_LIMIT_MS, ...given };
     for (let hop = 0; hop <= HOP_LIMIT && isWebUrl(request.url); hop++) {
         const headers = {
@@ -59,7 +61,7 @@ export async function fetchFollowing(http: Http, options: FetchOptions): Promise
         try {
             const head = await exchange.head;
             await afterHop?.(request.url, head);
-            if (!REDIRECTS.includes(head.status) || head.headers.location === undefined) {
+            if (!follows || !REDIRECTS.includes(head.status) || head.headers.location === undefined) {
                 return { ...head, url: request.url, body: exchange };
             }
             request = nextHop(request, head.status, parseUrl(head.headers.location, request.url)?.href ?? '');

@@ -24,6 +24,7 @@ import { LiveSettings } from './settings';
 import { Sites } from './sites';
 import { Activity } from './tabs/activity';
 import { Keepsakes } from './tabs/keepsakes';
+import { Userscripts } from './userscripts';
 
 /** What goes on whether or not a screen is mounted. */
 export interface Runtime extends Downloading {
@@ -45,6 +46,7 @@ export interface Runtime extends Downloading {
     siteIcons: SiteIcons;
     sites: Sites;
     troubleshooter: Troubleshooter;
+    userscripts: Userscripts;
     visits: Visits;
     web: Web;
     weeklyCount: WeeklyCount;
@@ -74,6 +76,7 @@ export function createRuntime(services: Services, storage: Storage, defaults: De
         return page && request.isMainFrame ? web.navigator.judgeDocument(page, request) : blocker.judge(request, page);
     });
     const downloading = createDownloading(services, storage, web, settings, sites);
+    const userscripts = new Userscripts({ services, storage, web, prompts, downloads: downloading.downloads });
 
     return {
         ...downloading,
@@ -83,6 +86,7 @@ export function createRuntime(services: Services, storage: Storage, defaults: De
             await Promise.all([
                 settings.load(),
                 sites.load(),
+                userscripts.load(),
                 lists.load().then(() => blocker.start()),
                 web.port.commands.wipeProfiles(),
             ]);
@@ -92,6 +96,7 @@ export function createRuntime(services: Services, storage: Storage, defaults: De
                 downloading.downloads.load(),
                 blocker.settled(),
                 keepListsFresh(lists, settings, services),
+                userscripts.keepChecking(),
             ]);
         },
         activity: new Activity(web),
@@ -108,6 +113,7 @@ export function createRuntime(services: Services, storage: Storage, defaults: De
         siteIcons: new SiteIcons(storage, blocker, services),
         sites,
         troubleshooter: new Troubleshooter(web, [ruleSuspects({ blocker, customRules, reports })]),
+        userscripts,
         visits: new Visits(web, storage.history, services),
         web,
         weeklyCount: new WeeklyCount(storage.blockedCounts, services, reports),

@@ -19,9 +19,13 @@ export type Routes = {
     NewTabEditor: undefined;
     Requests: undefined;
     Scanner: undefined;
+    Script: { scriptId: string };
+    ScriptEditor: { scriptId?: string };
+    ScriptValue: { scriptId: string; valueKey: string };
     SearchEngine: undefined;
     Settings: undefined;
     Tabs: undefined;
+    Userscripts: undefined;
 };
 
 declare global {

@@ -7,10 +7,12 @@ import { BookmarksRepository } from './library/bookmarks';
 import { HistoryRepository } from './library/history';
 import { SiteIconsRepository } from './library/siteIcons';
 import { migrate } from './migrations';
+import { ScriptDataRepository } from './scriptData';
 import { SettingsRepository } from './settings';
 import { SitesRepository } from './sites';
 import { SnapshotsRepository } from './snapshots';
 import { TabsRepository } from './tabs';
+import { UserscriptsRepository } from './userscripts';
 
 export interface Storage {
     /** Has to finish before any repository is used. */
@@ -21,11 +23,13 @@ export interface Storage {
     downloads: DownloadsRepository;
     filterLists: FilterListsRepository;
     history: HistoryRepository;
+    scriptData: ScriptDataRepository;
     settings: SettingsRepository;
     siteIcons: SiteIconsRepository;
     sites: SitesRepository;
     snapshots: SnapshotsRepository;
     tabs: TabsRepository;
+    userscripts: UserscriptsRepository;
 }
 
 export function createStorage({ sql, keyValues }: Pick<Services, 'sql' | 'keyValues'>): Storage {
@@ -43,10 +47,12 @@ export function createStorage({ sql, keyValues }: Pick<Services, 'sql' | 'keyVal
         downloads: new DownloadsRepository(database),
         filterLists: new FilterListsRepository(database, keyValues),
         history: new HistoryRepository(database),
+        scriptData: new ScriptDataRepository(database),
         settings: new SettingsRepository(database),
         siteIcons: new SiteIconsRepository(database),
         sites: new SitesRepository(database),
         snapshots: new SnapshotsRepository(sql),
         tabs: new TabsRepository(database, keyValues),
+        userscripts: new UserscriptsRepository(database),
     };
 }

@@ -10,6 +10,7 @@ import { reducer } from './reducer';
 import { wireSettings } from './settings/wiring';
 import { wireTabs } from './tabs/wiring';
 import type { Dispatch, Environment, State, Wiring } from './types';
+import { wireUserscripts } from './userscripts/wiring';
 
 export type AppStore = Store<State> & { dispatch: Dispatch };
 
@@ -39,5 +40,6 @@ export function createStore(environment: Environment): AppStore {
     wirePicker(wiring);
     wireSettings(wiring);
     wireTabs(wiring);
+    wireUserscripts(wiring);
     return store;
 }

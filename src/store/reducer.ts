@@ -9,6 +9,7 @@ import { connections, pageSearch } from './pageTools/slice';
 import { picking } from './picker/slice';
 import { settings, sites } from './settings/slice';
 import { tabGroups, tabs } from './tabs/slice';
+import { userscripts } from './userscripts/slice';
 
 export const reducer = combineReducers({
     blocker: blockerReducer,
@@ -25,5 +26,6 @@ export const reducer = combineReducers({
     sites: sites.reducer,
     tabGroups: tabGroups.reducer,
     tabs: tabs.reducer,
+    userscripts,
     views: views.reducer,
 });

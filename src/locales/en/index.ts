@@ -12,6 +12,7 @@ import { picker } from './picker';
 import { scanner } from './scanner';
 import { settings } from './settings';
 import { tabs } from './tabs';
+import { userscripts } from './userscripts';
 
 export const en = {
     address,
@@ -31,4 +32,5 @@ export const en = {
     scanner,
     settings,
     tabs,
+    userscripts,
 };

@@ -39,7 +39,8 @@ const Call = v.pipe(
     }),
 );
 
-function addressOf({ origin, isMainFrame, world, channel }: Sender): string {
+/** The same for every message of one line, within its tab. */
+export function addressOf({ origin, isMainFrame, world, channel }: Sender): string {
     return `${origin} ${isMainFrame} ${world} ${channel}`;
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../components';
+import { ScriptCommands } from '../userscripts/ScriptCommands';
 import { ActionGrid } from './menu/ActionGrid';
 import { PageHeader } from './menu/PageHeader';
 
@@ -15,6 +16,7 @@ export function MenuSheet({ onClose }: MenuSheetProps): ReactElement {
         <Sheet label={t('browser.actions.menu')} onClose={onClose}>
             <PageHeader />
             <ActionGrid />
+            <ScriptCommands />
         </Sheet>
     );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Row, Rows, Screen, Section } from '../../components';
 import { BlockingStatus } from '../blocker/BlockingStatus';
 import { AboutSection } from '../licences/AboutSection';
+import { UserscriptsRow } from '../userscripts/UserscriptsRow';
 import { AppearanceSection } from './AppearanceSection';
 import { GeneralSection } from './GeneralSection';
 import { LayoutSection } from './LayoutSection';
@@ -23,6 +24,7 @@ export function SettingsScreen(): ReactElement {
                         detail={t('blocker.subtitle')}
                         onPress={() => navigation.navigate('Blocker')}
                     />
+                    <UserscriptsRow />
                     <Row
                         icon="download"
                         title={t('downloads.rules')}

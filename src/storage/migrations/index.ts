@@ -3,10 +3,11 @@ import { browser } from './001-browser';
 import { tabs } from './002-tabs';
 import { library } from './003-library';
 import { blocker } from './004-blocker';
+import { userscripts } from './005-userscripts';
 import { downloads } from './006-downloads';
 
 /** The database's `user_version` counts how many of these it has had. A released one never changes. */
-const MIGRATIONS: string[][] = [browser, tabs, library, blocker, downloads];
+const MIGRATIONS: string[][] = [browser, tabs, library, blocker, userscripts, downloads];
 
 export class NewerDatabaseError extends Error {}
 
