@@ -90,6 +90,10 @@ test('the new tab page’s shortcuts and sections are the user’s to arrange', 
         await phone.tap('Save');
     }
 
+    await phone.visit('news.localhost');
+    await phone.tap('Menu', 'Bookmark this page', 'Home');
+    await expect(phone.control(NEWS)).toBeVisible();
+    await expect(phone.screen.getByRole('alert')).toHaveCount(0);
     await phone.tap('Add shortcut');
     await addShortcut('javascript:alert(1)', 'Harbour');
     await expect(phone.text('Enter a web address')).toBeVisible();
@@ -103,6 +107,7 @@ test('the new tab page’s shortcuts and sections are the user’s to arrange', 
     await phone.tap('Edit');
     await addShortcut('forum.localhost', 'Forum');
     await expect(tiles).toHaveText([/Harbour/, /Forum/]);
+    await expect(phone.text('Recent bookmarks')).toBeVisible();
     await expect(phone.text('This week')).toBeVisible();
     await phone.photograph('new-tab-shortcuts');
 

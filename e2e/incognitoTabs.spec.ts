@@ -3,6 +3,7 @@ import { expectGrid, NEWS } from './support/tabs';
 import { expect, test } from './support/test';
 
 const WHO = 'document.querySelector("#who").textContent';
+const STORED_TABS = 'SELECT id FROM tabs UNION SELECT tabId FROM tabStates UNION SELECT tabId FROM tabThumbnails';
 
 async function signIn(phone: Phone) {
     await phone.page.type('[name=user]', 'ann');
@@ -20,6 +21,7 @@ test('acceptance 8: an incognito sign-in ends with its last tab, and leaves no h
     await expect(toolbar).not.toHaveCSS('background-color', usualColor);
     await phone.photograph('incognito-new-tab');
     await phone.visit('forum.localhost');
+    await expect(phone.panel.getByText('The keyboard is not learning.')).toBeVisible();
     await signIn(phone);
     await phone.photograph('incognito-page');
     await phone.tap('Tabs', 'New incognito tab');
@@ -29,6 +31,7 @@ test('acceptance 8: an incognito sign-in ends with its last tab, and leaves no h
     await phone.tap('Tabs');
     await expect(phone.control('Island Forum').locator('img[src^="data:image/jpeg"]')).toHaveCount(2);
     await phone.photograph('incognito-tabs');
+    expect(await (await phone.device.run).sql.open('winnow.db').query(STORED_TABS)).toHaveLength(1);
     await phone.tap('More', 'Close all tabs');
     await expect(phone.text('No incognito tabs')).toBeVisible();
     await expect(phone.control('Undo')).toHaveCount(0);
@@ -38,6 +41,12 @@ test('acceptance 8: an incognito sign-in ends with its last tab, and leaves no h
     await phone.tap('Back', 'Menu', 'Incognito');
     await phone.visit('forum.localhost');
     await phone.page.expect(WHO).toBe('Signed out');
+
+    await phone.start();
+    await expect(phone.control('Tabs')).toHaveText('1');
+    await phone.tap('Menu', 'History');
+    await expect(phone.control(NEWS)).toBeVisible();
+    await expect(phone.text('forum')).toHaveCount(0);
 });
 
 test('where the web view cannot isolate, no route opens an incognito tab', async ({ phone }) => {

@@ -100,7 +100,7 @@ test('groups are made, filled by drag or by menu, renamed, recoloured, deleted a
     await expectGrid(phone).toEqual(['Island trip · 1', TIDES, 'Local · 2', NEWS, FORUM]);
     await phone.tap('Edit Island trip', 'Name and colour');
     await expect(phone.control('Rose')).toBeChecked();
-    await phone.tap('Cancel', 'Edit Local', 'Ungroup');
+    await phone.tap('Cancel', 'Edit Local', 'Ungroup', FORUM, 'Tabs');
     await expectGrid(phone).toEqual(['Island trip · 1', TIDES, 'Other tabs · 2', NEWS, FORUM]);
 });
 

@@ -1,25 +1,7 @@
 import type { Frame } from './frame';
+import { overhear } from './overhear';
 
 const RECHECK_MS = 2000;
-
-/** Hears each call of a built-in method, which goes on looking like the built-in. */
-function afterCall<Owner extends object, Result>(
-    owner: Owner | undefined,
-    name: keyof Owner,
-    hear: (self: Owner, result: Result) => void,
-): void {
-    const method = owner?.[name];
-    if (owner && typeof method === 'function') {
-        const { apply } = Reflect;
-        owner[name] = new Proxy(method, {
-            apply(target, self, parameters) {
-                const result = apply(target, self, parameters);
-                hear(self, result);
-                return result;
-            },
-        });
-    }
-}
 
 /** Tells the app while this frame has typed input, sound or a call, so that its tab is not put to sleep. */
 export function reportActivity({ bridge }: Frame): void {
@@ -63,17 +45,17 @@ export function reportActivity({ bridge }: Frame): void {
         addEventListener(type, ({ target }) => target instanceof HTMLMediaElement && holdWhileAudible(target), true);
     }
     // No event reaches the window from a player that is outside the document, or in a shadow tree.
-    afterCall(HTMLMediaElement.prototype, 'play', holdWhileAudible);
-    afterCall(window.AudioNode?.prototype, 'connect', ({ context }, destination) => {
+    overhear(HTMLMediaElement.prototype, 'play', holdWhileAudible);
+    overhear(window.AudioNode?.prototype, 'connect', ({ context }: AudioNode, destination: AudioNode) => {
         if (destination === context.destination) {
             holdWhileRunning.call(context);
             context.addEventListener('statechange', holdWhileRunning);
         }
     });
-    afterCall(window.RTCPeerConnection?.prototype, 'setRemoteDescription', peer =>
+    overhear(window.RTCPeerConnection?.prototype, 'setRemoteDescription', (peer: RTCPeerConnection) =>
         hold(peer, () => !/closed|failed/.test(peer.connectionState)),
     );
-    afterCall(window.MediaDevices?.prototype, 'getUserMedia', (_, asked: Promise<MediaStream>) =>
+    overhear(window.MediaDevices?.prototype, 'getUserMedia', (_devices, _wanted, asked: Promise<MediaStream>) =>
         asked.then(
             stream => hold(stream, () => stream.active),
             () => undefined,

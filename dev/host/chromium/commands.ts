@@ -35,7 +35,7 @@ export function createCommands(engine: Engine): WebViewCommands {
         },
         saveState: async tabId => engine.tab(tabId)?.loads.saveState() ?? null,
         restoreState: async (tabId, state) => engine.tab(tabId)?.loads.restoreState(state) ?? false,
-        capture: async (tabId, width) => engine.tab(tabId)?.screen.capture(width) ?? null,
+        capture: async tabId => engine.tab(tabId)?.screen.capture() ?? null,
         async cookieHeader(profile, url) {
             const { cookies } = await inProfile(profile, session =>
                 session.send('Network.getCookies', { urls: [url] }),

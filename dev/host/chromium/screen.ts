@@ -10,6 +10,7 @@ const CONTROL_KEY = 2;
 /** A tab's glass: its pictures go out, and touches and keys come in. */
 export class Screen {
     private viewport: Viewport = { width: 1, height: 1, visible: false };
+    private lastFrame = '';
     private lastTap = -Infinity;
     private readonly inOrder = new Mutex();
 
@@ -20,6 +21,7 @@ export class Screen {
         void session.offer('Emulation.setTouchEmulationEnabled', { enabled: true, maxTouchPoints: 5 });
         void session.offer('Emulation.setFocusEmulationEnabled', { enabled: true });
         session.on('Page.screencastFrame', ({ data, sessionId }) => {
+            this.lastFrame = data;
             paint(data);
             void session.offer('Page.screencastFrameAck', { sessionId });
         });
@@ -54,19 +56,9 @@ export class Screen {
         this.cast();
     }
 
-    async capture(width: number): Promise<string | null> {
-        const view = this.isVisible && (await this.session.offer('Page.getLayoutMetrics'))?.cssVisualViewport;
-        if (!view) {
-            return null;
-        }
-        const scale = width / view.clientWidth / PIXEL_RATIO;
-        const clip = { x: view.pageX, y: view.pageY, width: view.clientWidth, height: view.clientHeight, scale };
-        // Chromium scales the page for the shot, then puts back the size that it began with.
-        const shot = await this.inOrder.runExclusive(() =>
-            this.session.offer('Page.captureScreenshot', { format: 'jpeg', quality: 70, clip }),
-        );
-        this.resize(this.viewport);
-        return shot && `data:image/jpeg;base64,${shot.data}`;
+    /** The last frame, at full size. A screenshot would scale the live page, under the user's finger. */
+    capture(): string | null {
+        return this.isVisible && this.lastFrame ? `data:image/jpeg;base64,${this.lastFrame}` : null;
     }
 
     async input(input: PageInput): Promise<void> {

@@ -1,23 +1,9 @@
 import { type FileLink, PAGE_FILE_EVENT, PIECE_BYTES } from '../../core/downloads/pageFiles';
 import type { Frame } from '../frame';
+import { overhear } from '../overhear';
 
 /** Pages revoke an address as soon as they have used it, which is before the app can ask for its file. */
 const KEPT_AFTER_REVOKING_MS = 3000;
-
-/** Has `listener` hear of each call of a method, which still looks and works as it did. */
-function overhear<Owner extends object>(
-    owner: Owner,
-    method: keyof Owner,
-    listener: (self: never, argument: never, result: never) => void,
-): void {
-    owner[method] = new Proxy(owner[method] as Owner[keyof Owner] & (() => unknown), {
-        apply(original, self, args) {
-            const result = Reflect.apply(original, self, args);
-            listener(self as never, args[0] as never, result as never);
-            return result;
-        },
-    });
-}
 
 /** A page's content security policy can forbid `fetch` to read these. */
 function blobOfData(url: string): Blob {

@@ -32,7 +32,7 @@ export class Activity {
     isBusy(page: LivePage): boolean {
         const isWaitedFor = (popup: LivePage): boolean => this.waitingOpenerOf(popup) === page;
         return (
-            Boolean(this.busyFrames.get(page.current)?.size) ||
+            [page.current, page.upcoming].some(visit => this.busyFrames.get(visit)?.size) ||
             this.waitingOpenerOf(page) !== undefined ||
             this.web.pages.all().some(isWaitedFor)
         );
