@@ -12,7 +12,8 @@ export type Reach = 'host' | 'path';
 
 /** Pages choose their own addresses, and could otherwise write options or selectors into a rule through one. */
 const PLAIN_HOST = /^([\w.-]+|\[[\da-f:.]+\])$/;
-const RULE_SYNTAX = /[$*^|]+/g;
+/** A rule ends before the first character that has a meaning in it, and before a report cuts the address short. */
+const PLAIN_START = /^[^$*^|]{0,200}/;
 
 /** The frames that made some requests, as a `domain` option lists them. */
 export function sitesOf(requests: JudgedRequest[]): string {
@@ -30,7 +31,9 @@ function ruleFor(requests: JudgedRequest[], reach: Reach, blocks: boolean): stri
         throw new Error('No rule can name this host');
     }
     const [, portAndPath = ''] = /^\w+:\/\/[^/]*?((?::\d+)?\/[^?#]*)/.exec(url) ?? [];
-    const pattern = `||${host}${reach === 'path' ? portAndPath.replace(RULE_SYNTAX, '*') : ''}^`;
+    const wanted = reach === 'path' ? portAndPath : '';
+    const plain = PLAIN_START.exec(wanted)?.[0];
+    const pattern = `||${host}${plain}${plain === wanted ? '^' : '*'}`;
     // A rule that names no type leaves these two alone.
     const ownType = type === 'popup' || type === 'document' ? `${type},` : '';
     return `${blocks ? '' : '@@'}${pattern}$${ownType}important,domain=${sitesOf(requests)}`;
