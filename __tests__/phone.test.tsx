@@ -29,7 +29,7 @@ test('the phone’s own entry renders the app, opens a page and answers for its 
     render(<Root />);
 
     const address = await screen.findByLabelText('Search or type an address', {}, PATIENCE);
-    await screen.findByText(/rules? from [1-9]/, {}, PATIENCE);
+    await screen.findByText(/rules from 7 lists/, {}, PATIENCE);
     expect(http.send.mock.calls[0][1].url).toBe('https://easylist.to/easylist/easylist.txt');
     fireEvent.changeText(address, 'example.org');
     fireEvent(address, 'submitEditing');

@@ -4,7 +4,10 @@ import { arrivals, expect, serve, test } from './support/test';
 
 const TO_BLOCKER = ['Menu', 'Settings', 'Ad blocker'];
 
-test('a list is updated after four days on Wi-Fi, keeps its rules through a failure, and can be removed', async ({ phone, sites }) => {
+test('a list is updated after four days on Wi-Fi, keeps its rules through a failure, and can be removed', async ({
+    phone,
+    sites,
+}) => {
     let text = '! Title: Island ads\n||old.localhost^\n||other.localhost^$nonsense';
     sites.add('rules', site => site.get('/list.txt', etag(), c => c.text(text)));
     await phone.subscribe('rules.localhost/list.txt');
@@ -82,7 +85,10 @@ test('a subscribe link adds its list only after a question', async ({ phone, sit
     await phone.page.expectShown('.promo').toBe(0);
 });
 
-test('acceptance 3: a custom rule hides its elements, and an invalid one shows a line error', async ({ phone, sites }) => {
+test('acceptance 3: a custom rule hides its elements, and an invalid one shows a line error', async ({
+    phone,
+    sites,
+}) => {
     await phone.visit(serve(sites, 'site', { '/': '<p class="banner">Ad</p><p>Story</p>' }));
     await phone.page.expectShown('p').toBe(2);
     await phone.tap('0 requests blocked', 'Ad blocker', 'Custom rules');
@@ -103,11 +109,13 @@ test('acceptance 3: a custom rule hides its elements, and an invalid one shows a
     await phone.page.expectShown('p').toBe(1);
 });
 
-test('thousands of rules are edited a part at a time, and an error leads to its line', async ({ phone }) => {
+test('thousands of rules are edited a part at a time, and an error leads to its line', async ({ phone, context }) => {
     const rules = Array.from({ length: 5000 }, (_, i) => (i === 4321 ? '##[' : `||host${i}.example^`));
     const editor = phone.screen.getByRole('textbox', { name: 'Custom rules' });
     await phone.tap(...TO_BLOCKER, 'Custom rules');
-    await editor.fill(rules.join('\n'));
+    await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+    await editor.evaluate((_, text) => navigator.clipboard.writeText(text), rules.join('\n'));
+    await editor.press('ControlOrMeta+V');
     await expect(phone.text('Lines 1 to 400')).toBeVisible();
     await phone.tap(/^Line 4322:/);
     await expect(phone.text(/^4322$/)).toBeInViewport();
@@ -120,7 +128,9 @@ test('thousands of rules are edited a part at a time, and an error leads to its 
     await expect(phone.text(/^5,000 rules$/)).toBeVisible();
 });
 
-test('an allowed site shows its ads until it is taken off the list, and the global switch frees all', async ({ phone }) => {
+test('an allowed site shows its ads until it is taken off the list, and the global switch frees all', async ({
+    phone,
+}) => {
     await phone.visit('news.localhost');
     await phone.tap('5 requests blocked', 'Ad blocker', 'Allowed sites');
     await phone.photograph('allowed-empty');

@@ -2,11 +2,15 @@ import { arrivals, expect, serve, test } from './support/test';
 
 const BADGE = /^\d+ requests blocked$/;
 
-test('the report names each host’s rule and list, and one tap allows or blocks on this site only', async ({ phone, sites }) => {
+test('the report names each host’s rule and list, and one tap allows or blocks on this site only', async ({
+    phone,
+    sites,
+}) => {
     await phone.visit('news.localhost');
     await phone.tap('5 requests blocked');
     await expect(phone.text('||ads.localhost^')).toBeVisible();
     await expect(phone.text('Demo list')).toHaveCount(3);
+    await expect(phone.screen.getByLabel('Hidden: 2')).toBeVisible();
     await phone.loading(() => phone.tap('Allow ads.localhost'));
     await phone.page.expectShown('iframe').toBe(2);
     await phone.photograph('report-allowed');
@@ -55,11 +59,15 @@ test('the week’s count outlives a restart, leaves out incognito, and forgets a
 async function openBrokenShop(phone, sites) {
     const hosts = ['a', 'b', 'basket', 'c', 'd'];
     const rules = [...hosts, 'payment'].map(host => `||${host}.localhost^`);
-    await phone.subscribe(`${serve(sites, 'rules', { '/list.txt': [...rules, '##.advert', '##.offer'].join('\n') })}/list.txt`);
+    await phone.subscribe(
+        `${serve(sites, 'rules', { '/list.txt': [...rules, '##.advert', '##.offer'].join('\n') })}/list.txt`,
+    );
     serve(sites, 'basket', { '/a.js': `document.write('<script src="http://payment.localhost/a.js"></script>')` });
     serve(sites, 'payment', { '/a.js': 'canPay = true' });
     const scripts = hosts.map(host => `<script src="http://${host}.localhost/a.js"></script>`).join('');
-    await phone.visit(serve(sites, 'shop', { '/': `<h1>Shop</h1><p class="advert">Ad</p><p class="offer">Buy</p>${scripts}` }));
+    await phone.visit(
+        serve(sites, 'shop', { '/': `<h1>Shop</h1><p class="advert">Ad</p><p class="offer">Buy</p>${scripts}` }),
+    );
 }
 
 /** Answers each question truthfully, as `works` finds the page. */
@@ -77,7 +85,10 @@ async function troubleshoot(phone, works: string) {
     }
 }
 
-test('“Page looks broken?” finds the two rules that break a shop, and lifts only those, only there', async ({ phone, sites }) => {
+test('“Page looks broken?” finds the two rules that break a shop, and lifts only those, only there', async ({
+    phone,
+    sites,
+}) => {
     await openBrokenShop(phone, sites);
     await troubleshoot(phone, 'window.canPay');
     await expect(phone.text('@@||payment.localhost^$important,domain=shop.localhost')).toBeVisible();
@@ -90,6 +101,20 @@ test('“Page looks broken?” finds the two rules that break a shop, and lifts 
 
     await phone.visit(serve(sites, 'other', { '/': '<script src="http://basket.localhost/a.js"></script>' }));
     await expect(phone.control('1 requests blocked')).toBeVisible();
+});
+
+test('it also finds a hiding rule and a scriptlet', async ({ phone, sites }) => {
+    await openBrokenShop(phone, sites);
+    await phone.tap(BADGE);
+    await expect(phone.screen.getByLabel('Scripts: 1')).toBeVisible();
+    await phone.press('System Back');
+    const works = "document.querySelector('.offer').checkVisibility() && window.isShut === undefined";
+    await troubleshoot(phone, works);
+    await expect(phone.text('shop.localhost#@#.offer')).toBeVisible();
+    await phone.loading(() => phone.tap('Save exception'));
+    await phone.page.expect(works).toBe(true);
+    await phone.page.expectShown('.advert').toBe(0);
+    await expect(phone.control('5 requests blocked')).toBeVisible();
 });
 
 test('rules are back in force when the search finds nothing, or the tab leaves the site', async ({ phone, sites }) => {

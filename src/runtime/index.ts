@@ -112,7 +112,7 @@ export function createRuntime(services: Services, storage: Storage, defaults: De
         settings,
         siteIcons: new SiteIcons(storage, blocker, services),
         sites,
-        troubleshooter: new Troubleshooter(web, [ruleSuspects({ blocker, customRules, reports })]),
+        troubleshooter: new Troubleshooter(web, [ruleSuspects({ blocker, cosmetics, customRules, reports })]),
         userscripts,
         visits: new Visits(web, storage.history, services),
         web,

@@ -5,7 +5,8 @@ import { upsert, validRows } from './rows';
 
 const FILE = 'filters.db';
 
-const SectionRow = v.object({ name: v.string(), text: v.string(), index: v.nullable(v.instance(ArrayBuffer)) });
+const BytesOrNull = v.custom<ArrayBuffer | null>(value => typeof value === 'object');
+const SectionRow = v.object({ name: v.string(), text: v.string(), index: BytesOrNull });
 
 async function withTables(database: Database): Promise<Database> {
     await database.transact([

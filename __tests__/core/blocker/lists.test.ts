@@ -14,7 +14,12 @@ test.each([
     ['a list four days old', true, { lastFetched: -4 * DAY }, {}],
     ['the same on mobile data', false, { lastFetched: -4 * DAY }, { isUnmetered: false }],
     ['a list dated next year', true, { lastFetched: 365 * DAY }, {}],
-    ['a list that was too large an hour ago', false, { lastFetched: -5 * DAY, ...failed('tooLarge', HOUR) }, { isFreshStart: true }],
+    [
+        'a list that was too large an hour ago',
+        false,
+        { lastFetched: -5 * DAY, ...failed('tooLarge', HOUR) },
+        { isFreshStart: true },
+    ],
     ['an update that failed yesterday', true, { lastFetched: -5 * DAY, ...failed('status', DAY) }, {}],
 ])('%s is due: %s', (_, expected, list, circumstances) => {
     const usual = { now: 0, isUnmetered: true, isFreshStart: false };

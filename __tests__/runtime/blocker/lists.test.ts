@@ -42,7 +42,9 @@ test('an unchanged list is confirmed by its etag, and not compiled again', async
 
 function cutOff(announcedLength) {
     return ({ env: { outgoing } }) => {
-        outgoing.writeHead(200, { 'Content-Length': announcedLength }).write('||new.example^\n', () => outgoing.socket?.end());
+        outgoing
+            .writeHead(200, { 'Content-Length': announcedLength })
+            .write('||new.example^\n', () => outgoing.socket?.end());
         return new Promise(() => {});
     };
 }
@@ -63,7 +65,11 @@ test.each([
     expect(await lists.update(id)).toBe(reason);
     const restarted = await open({ storage });
     expect(restarted.lists.all.value[0]).toMatchObject({ lastFetched, failure: { reason, at: time.now } });
-    expect([blocks('old.example'), restarted.blocks('old.example'), blocks('new.example')]).toEqual([true, true, false]);
+    expect([blocks('old.example'), restarted.blocks('old.example'), blocks('new.example')]).toEqual([
+        true,
+        true,
+        false,
+    ]);
 });
 
 test.each([
@@ -101,7 +107,10 @@ test.each([
 test('an address that is added twice at once gives one list', async () => {
     answerWith(c => c.text('||new.example^'));
     const { lists } = await open({ offers: [] });
-    expect(await Promise.all([lists.subscribe(OFFER.sourceUrl), lists.subscribe(OFFER.sourceUrl)])).toEqual([null, null]);
+    expect(await Promise.all([lists.subscribe(OFFER.sourceUrl), lists.subscribe(OFFER.sourceUrl)])).toEqual([
+        null,
+        null,
+    ]);
     expect(lists.all.value.filter(list => list.sourceUrl === OFFER.sourceUrl)).toHaveLength(1);
 });
 

@@ -8,7 +8,7 @@ import { Touchable } from '../controls/Touchable';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 import { Card } from '../layout/Card';
-import { EXCERPT_LINES, excerptFrom, wholeOf } from './excerpt';
+import { earlier, type Excerpt, excerptAround, excerptWithLine, later, wholeOf, withShown } from './excerpt';
 import { NumberedInput } from './NumberedInput';
 
 export interface LineError {
@@ -30,9 +30,9 @@ interface CodeEditorProps {
 export function CodeEditor({ value, onChange, errors = [], ...input }: CodeEditorProps): ReactElement {
     const { t } = useTranslation();
     const bar = [styles.bar, { borderColor: useTheme().border }];
-    const [held, setHeld] = useState(() => excerptFrom(value, 1));
+    const [held, setHeld] = useState(() => excerptAround(value, 0));
     const [sought, setSought] = useState<{ line: number } | null>(null);
-    const excerpt = wholeOf(held) === value ? held : excerptFrom(value, held.firstLine);
+    const excerpt = wholeOf(held) === value ? held : excerptAround(value, held.before.length + 1);
     const { before, shown, after, firstLine } = excerpt;
     const lastLine = firstLine + shown.split('\n').length - 1;
     const soughtError = errors.findIndex(({ line }) => line === sought?.line);
@@ -40,22 +40,25 @@ export function CodeEditor({ value, onChange, errors = [], ...input }: CodeEdito
     const error = errors.length > 0 && t('editor.error', { ...errors[position] });
 
     function edit(typed: string): void {
-        const edited = { ...excerpt, shown: typed };
-        const isOvergrown = typed.split('\n', 2 * EXCERPT_LINES).length === 2 * EXCERPT_LINES;
-        setHeld(isOvergrown ? excerptFrom(wholeOf(edited), firstLine) : edited);
+        const edited = withShown(excerpt, typed);
+        setHeld(edited);
         onChange?.(wholeOf(edited));
     }
 
-    function goTo(line: number): void {
-        if (line < firstLine || line > lastLine) {
-            setHeld(excerptFrom(value, line - ((line - 1) % EXCERPT_LINES)));
-        }
+    function turnTo(next: Excerpt, line: number = next.firstLine): void {
+        setHeld(next);
         setSought({ line });
+    }
+
+    function goTo(line: number): void {
+        turnTo(line < firstLine || line > lastLine ? excerptWithLine(value, line) : excerpt, line);
     }
 
     return (
         <Card style={styles.editor}>
             <NumberedInput
+                // A new input for each part, or the system's Undo could write one part over another.
+                key={before.length}
                 {...input}
                 value={shown}
                 onChangeText={edit}
@@ -91,7 +94,7 @@ export function CodeEditor({ value, onChange, errors = [], ...input }: CodeEdito
                         icon="back"
                         label={t('editor.earlier')}
                         disabled={before === ''}
-                        onPress={() => goTo(firstLine - 1)}
+                        onPress={() => turnTo(earlier(excerpt))}
                     />
                     <Text size="small" tone="muted" face="digits" centered style={styles.text}>
                         {t('editor.lines', { firstLine, lastLine })}
@@ -101,7 +104,7 @@ export function CodeEditor({ value, onChange, errors = [], ...input }: CodeEdito
                         icon="forward"
                         label={t('editor.later')}
                         disabled={after === ''}
-                        onPress={() => goTo(lastLine + 1)}
+                        onPress={() => turnTo(later(excerpt))}
                     />
                 </View>
             )}
