@@ -31,8 +31,10 @@ test('the phone’s own entry renders the app, opens a page and answers for its 
     const address = await screen.findByLabelText('Search or type an address', {}, PATIENCE);
     await screen.findByText(/rules from 7 lists/, {}, PATIENCE);
     expect(http.send.mock.calls[0][1].url).toBe('https://easylist.to/easylist/easylist.txt');
-    fireEvent.changeText(address, 'example.org');
-    fireEvent(address, 'submitEditing');
+    fireEvent(address, 'focus');
+    const editor = await screen.findByLabelText('Search or type an address', {}, PATIENCE);
+    fireEvent.changeText(editor, 'example.org');
+    fireEvent(editor, 'submitEditing');
 
     const view = await waitFor(() => screen.UNSAFE_getByType('RNCWebView'), PATIENCE);
     const { tabId } = view.props;

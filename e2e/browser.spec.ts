@@ -1,12 +1,15 @@
 import { arrivals, expect, serve, test } from './support/test';
 
-test('acceptance 1: a fresh install opens on the new tab page and asks for nothing', async ({ phone, sites }) => {
+test('acceptance 1: a fresh install shows the new tab page, no prompt and no bookmarks', async ({ phone, sites }) => {
     await expect(phone.screen.getByRole('heading', { name: 'Winnow' })).toBeVisible();
     await expect(phone.addressBar).toHaveValue('');
     await expect(phone.screen.getByRole('dialog')).toHaveCount(0);
     await expect(phone.text(/sign in|account/i)).toHaveCount(0);
     await expect.poll(() => sites.log.map(({ url }) => url)).toEqual(['http://lists.localhost/demo.txt']);
     await phone.photograph('new-tab');
+    await phone.tap('Menu', 'Bookmarks');
+    await expect(phone.text('No bookmarks yet')).toBeVisible();
+    await phone.photograph('bookmarks-empty');
 });
 
 test('terms are searched for, links are followed, and back, forward and home work', async ({ phone }) => {

@@ -40,7 +40,7 @@ export class Visits {
     constructor(
         { port, pages, navigator }: Web,
         private readonly history: HistoryRepository,
-        private readonly services: Pick<Services, 'clock' | 'scheduler' | 'logger'>,
+        private readonly services: Pick<Services, 'clock' | 'scheduler' | 'shell' | 'logger'>,
     ) {
         const inTab = (tabId: string, act: (page: LivePage, stay: Stay) => unknown): unknown => {
             const page = pages.get(tabId);
@@ -56,6 +56,8 @@ export class Visits {
             void this.write(page);
             this.drop(page);
         });
+        // Timers stand still in the background, where the app can be killed.
+        services.shell.onForegroundChange(inForeground => inForeground || this.flush());
         port.on('historyChanged', ({ tabId }) => inTab(tabId, (page, stay) => this.moveWithin(page, stay)));
         port.on('titleChanged', ({ tabId, title }) => inTab(tabId, (page, stay) => this.retitle(page, stay, title)));
         port.on('progressed', ({ tabId, progress }) => inTab(tabId, (_, stay) => (stay.isLoaded ||= progress >= 1)));
