@@ -21,16 +21,25 @@ export async function createAuthority(name: string): Promise<Authority> {
         extensions: [{ name: 'basicConstraints', cA: true, critical: true }],
     });
     const publicKey = createPublicKey(root.public).export({ type: 'spki', format: 'der' });
+    // Chromium lets a bad certificate pass only if the next handshake shows the same one.
+    const issued = new Map<string, Promise<SecureContext>>();
+
+    async function issue(host: string): Promise<SecureContext> {
+        const leaf = await generate([{ name: 'commonName', value: host }], {
+            ...KEY,
+            ca: { key: root.private, cert: root.cert },
+            extensions: [{ name: 'subjectAltName', altNames: [{ type: DNS_NAME, value: host }] }],
+        });
+        return createSecureContext({ key: leaf.private, cert: `${leaf.cert}\n${root.cert}` });
+    }
+
     return {
         ca: root.cert,
         spki: createHash('sha256').update(publicKey).digest('base64'),
-        async certify(host) {
-            const leaf = await generate([{ name: 'commonName', value: host }], {
-                ...KEY,
-                ca: { key: root.private, cert: root.cert },
-                extensions: [{ name: 'subjectAltName', altNames: [{ type: DNS_NAME, value: host }] }],
-            });
-            return createSecureContext({ key: leaf.private, cert: `${leaf.cert}\n${root.cert}` });
+        certify(host) {
+            const context = issued.get(host) ?? issue(host);
+            issued.set(host, context);
+            return context;
         },
     };
 }

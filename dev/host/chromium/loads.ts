@@ -52,11 +52,6 @@ export class Loads {
         session.on('Page.frameStartedNavigating', ({ frameId, navigationType }) => {
             this.skipsQuestion ||= frameId === targetId && /^(reload|restore|historyDifferent)/.test(navigationType);
         });
-        session.on('Page.frameRequestedNavigation', ({ frameId, url }) => {
-            return (
-                !/^(https?|about|blob|data|javascript):/.test(url) && this.askAbout(url, frameId === targetId, false)
-            );
-        });
         session.on(
             'Network.loadingFailed',
             ({ type, errorText }) => type === 'Document' && (this.lastError = errorText),
@@ -132,7 +127,7 @@ export class Loads {
         });
     }
 
-    private async askAbout(url: string, isMainFrame: boolean, isRedirect: boolean): Promise<boolean> {
+    async askAbout(url: string, isMainFrame: boolean, isRedirect: boolean): Promise<boolean> {
         const { allow } = await Promise.race([
             this.tab.ask('navigation', {
                 url,

@@ -12,6 +12,7 @@ export class Screen {
     private viewport: Viewport = { width: 1, height: 1, visible: false };
     private lastFrame = '';
     private lastTap = -Infinity;
+    private zoom = 1;
     private readonly inOrder = new Mutex();
 
     constructor(
@@ -20,7 +21,8 @@ export class Screen {
     ) {
         void session.offer('Emulation.setTouchEmulationEnabled', { enabled: true, maxTouchPoints: 5 });
         void session.offer('Emulation.setFocusEmulationEnabled', { enabled: true });
-        session.on('Page.screencastFrame', ({ data, sessionId }) => {
+        session.on('Page.screencastFrame', ({ data, metadata, sessionId }) => {
+            this.zoom = metadata.pageScaleFactor;
             this.lastFrame = data;
             paint(data);
             void session.offer('Page.screencastFrameAck', { sessionId });
@@ -62,7 +64,9 @@ export class Screen {
     }
 
     async input(input: PageInput): Promise<void> {
-        await this.inOrder.runExclusive(() => this.dispatch(input));
+        // Chromium takes places in the page's own pixels.
+        const placed = 'x' in input ? { ...input, x: input.x / this.zoom, y: input.y / this.zoom } : input;
+        await this.inOrder.runExclusive(() => this.dispatch(placed));
     }
 
     private cast(): void {

@@ -5,6 +5,7 @@ import { buildSync } from 'esbuild';
 import { guardedByOrigin, isOriginRule } from '../../../src/core/originGuard';
 import type { PageScript, World } from '../../../src/services/webView';
 import { BINDING, RECEIVER, type ShimMessage } from './shims/line';
+import { textZoomScript } from './shims/textZoom';
 import type { Tab } from './tab';
 
 const ISOLATED_WORLD = 'winnow';
@@ -22,6 +23,7 @@ export class Scripts {
     private readonly contexts = new Map<number, Protocol.Runtime.ExecutionContextDescription>();
     private readonly unanswered = new Map<string, string>();
     private lastMessage = 0;
+    private textZoom = 100;
 
     constructor(private readonly tab: Tab) {
         const { session } = tab;
@@ -56,6 +58,15 @@ export class Scripts {
             return known && this.tab.session.offer('Page.removeScriptToEvaluateOnNewDocument', known);
         });
         await Promise.race([Promise.all([...adding, ...removing]), delay(REGISTRATION_WAIT_MS)]);
+    }
+
+    /** The newest of these scripts runs last, and so decides. */
+    zoomText(percent: number): void {
+        if (percent !== this.textZoom) {
+            this.textZoom = percent;
+            const script = { source: textZoomScript(percent), worldName: ISOLATED_WORLD, runImmediately: true };
+            void this.tab.session.offer('Page.addScriptToEvaluateOnNewDocument', script);
+        }
     }
 
     async reply(messageId: string, data: string): Promise<void> {
@@ -99,6 +110,8 @@ export class Scripts {
             tab.notify('message', { messageId, origin, isMainFrame, world, data: String(message.data) });
         } else if (message.kind === 'title' && world === 'isolated') {
             tab.notify('titleChanged', { title: message.title });
+        } else if (message.kind === 'otherScheme' && world === 'isolated') {
+            await tab.loads.askAbout(message.url, isMainFrame, false);
         } else if (message.kind === 'permission') {
             const { allow } = await tab.ask('permission', { origin, permissions: message.permissions });
             await this.deliver(uniqueId, { kind: 'permitted', id: message.id, allow });

@@ -78,7 +78,7 @@ export class Tab {
         const platform = desktop ? 'Linux' : 'Android';
         const userAgentMetadata = { platform, mobile: !desktop, platformVersion: '', architecture: '', model: '' };
         void session.offer('Emulation.setUserAgentOverride', { userAgent, userAgentMetadata });
-        void session.offer('Emulation.setEmulatedOSTextScale', { scale: textZoom / 100 });
+        this.scripts.zoomText(textZoom);
         void session.offer('Network.setCookieControls', { enableThirdPartyCookieRestriction: !thirdPartyCookies });
         void session.offer('Runtime.runIfWaitingForDebugger');
         if (userAgent !== (this.userAgent ?? userAgent)) {

@@ -16,7 +16,7 @@ export function define(site: Site): void {
         const body = html`
             <h1>Harbour Office</h1>
             <p>You are reading the ${edition} edition.</p>
-            <img src="/flag.svg" alt="The Blue Peter: about to sail" />
+            <img src="/flag.svg" width="120" height="80" alt="The Blue Peter: about to sail" />
             <ul>
                 <li><a href="mailto:office@harbour.example">Write to the harbour master</a></li>
                 <li><a href="tel:+441632960123">Ring the office</a></li>

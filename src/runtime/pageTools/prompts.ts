@@ -7,7 +7,7 @@ export interface PageToolPrompts {
         Pick<Question<'dialog'>, 'type' | 'message' | 'text'> & { origin: string; canSilence: boolean },
         { text: string } | 'silence',
     ];
-    signIn: [{ host: string; realm: string; isEncrypted: boolean; wasRefused: boolean }, Login];
+    signIn: [{ host: string; realm: string; isEncrypted: boolean; refusedUser: string | null }, Login];
     openApp: [{ origin: string; link: AppLink }, 'open'];
     longPress: [{ linkUrl: string | null; imageUrl: string | null; text: string }, never];
 }

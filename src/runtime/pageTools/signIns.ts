@@ -13,7 +13,7 @@ function bare(host: string): string {
 
 /** Asks for the name and password that a server demands. */
 export function answerSignIns({ port, pages }: Web, prompts: Prompts): void {
-    const lastTried = new WeakMap<Visit, string>();
+    const lastTried = new WeakMap<Visit, { space: string; user: string } | null>();
 
     port.answer('signIn', async ({ tabId, host, realm }) => {
         const page = pages.get(tabId);
@@ -23,13 +23,15 @@ export function answerSignIns({ port, pages }: Web, prompts: Prompts): void {
         if (!visit) {
             return REFUSAL;
         }
+        const space = `${host} ${realm}`;
+        const last = lastTried.get(visit);
         const login = await prompts.ask('signIn', tabId, {
             host,
             realm: realm.slice(0, REALM_LIMIT),
             isEncrypted: visit.origin.startsWith('https:'),
-            wasRefused: lastTried.get(visit) === `${host} ${realm}`,
+            refusedUser: last?.space === space ? last.user : null,
         });
-        lastTried.set(visit, login ? `${host} ${realm}` : '');
+        lastTried.set(visit, login && { space, user: login.user });
         return login ? { allow: true, ...login } : REFUSAL;
     });
 }

@@ -8,10 +8,10 @@ import type { PromptProps } from './promptProps';
 /** Asks for the name and password that a server demands. */
 export function SignInPrompt({ details, onAnswer }: PromptProps<'signIn'>): ReactElement {
     const { t } = useTranslation();
-    const [user, setUser] = useState('');
+    const { host, realm, isEncrypted, refusedUser } = details;
+    const [user, setUser] = useState(refusedUser ?? '');
     const [password, setPassword] = useState('');
     const passwordField = useRef<TextInput>(null);
-    const { host, realm, isEncrypted, wasRefused } = details;
     const submit = (): void => onAnswer({ user, password });
     return (
         <Dialog
@@ -47,7 +47,7 @@ export function SignInPrompt({ details, onAnswer }: PromptProps<'signIn'>): Reac
                 autoComplete="current-password"
                 enterKeyHint="go"
                 value={password}
-                error={wasRefused ? t('pageTools.signIn.refused') : null}
+                error={refusedUser === null ? null : t('pageTools.signIn.refused')}
                 onChangeText={setPassword}
                 onSubmitEditing={submit}
             />

@@ -1,8 +1,10 @@
 import { openLine } from './line';
 import { installMessagePort } from './messagePort';
+import { reportOtherSchemes } from './otherSchemes';
 
 const line = openLine();
 installMessagePort(line);
+reportOtherSchemes(line);
 
 if (window === top) {
     let title = '';

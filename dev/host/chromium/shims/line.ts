@@ -7,6 +7,7 @@ export const RECEIVER = '__winnowFromHost';
 export type ShimMessage =
     | { kind: 'bridge'; data: string }
     | { kind: 'title'; title: string }
+    | { kind: 'otherScheme'; url: string }
     | { kind: 'permission'; id: number; permissions: PagePermission[] }
     | { kind: 'permitted'; id: number; allow: boolean };
 
