@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { WITHOUT_BROWSER_FEATURES } from './dev/host/chromium/features';
 import { findChromium } from './dev/host/chromium/findChromium';
 import { chromiumReachFlags } from './dev/host/reach';
 
@@ -17,7 +18,11 @@ export default defineConfig({
         screenshot: 'only-on-failure',
         launchOptions: {
             executablePath: findChromium(),
-            args: ['--disable-gpu', ...chromiumReachFlags({ sitesPort: 80, loopbackOnly: true })],
+            args: [
+                '--disable-gpu',
+                WITHOUT_BROWSER_FEATURES,
+                ...chromiumReachFlags({ sitesPort: 80, loopbackOnly: true }),
+            ],
         },
     },
 });

@@ -5,6 +5,7 @@ import type { Protocol } from 'devtools-protocol';
 import type { PageViewProps, Profile, WebViewCapabilities } from '../../../src/services/webView';
 import type { AppFunctions, Viewport } from '../../protocol';
 import { type Chromium, launchChromium, type Session } from './cdp';
+import { WITHOUT_BROWSER_FEATURES } from './features';
 import { Profiles } from './profiles';
 import { interceptRequests } from './requests';
 import { KnownOrigins } from './siteData';
@@ -35,8 +36,7 @@ const FLAGS = [
     '--disable-popup-blocking',
     '--disable-back-forward-cache',
     '--disable-auto-reload',
-    '--disable-features=IsolateSandboxedIframes,HttpsUpgrades,HttpsFirstBalancedModeAutoEnable,Translate,MediaRouter,' +
-        'OptimizationHints,AutofillServerCommunication,NetworkTimeServiceQuerying,WebRtcHideLocalIpsWithMdns,Prerender2',
+    WITHOUT_BROWSER_FEATURES,
     // Chromium refuses to sandbox itself as root.
     ...(process.getuid?.() === 0 ? ['--no-sandbox'] : []),
 ];
