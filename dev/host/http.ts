@@ -79,7 +79,7 @@ class NodeExchange implements HttpExchange {
         const [response] = (await once(outgoing, 'response')) as [IncomingMessage];
         outgoing.on('error', error => response.destroy(error));
         const hasBody = method !== 'HEAD' && response.statusCode !== 204 && response.statusCode !== 304;
-        const isZipped = unzips && hasBody && response.headers['content-encoding'] === 'gzip';
+        const isZipped = unzips && hasBody && response.headers['content-encoding']?.toLowerCase() === 'gzip';
         this.chunks = (isZipped ? pipeline(response, createGunzip(), () => {}) : response)[Symbol.asyncIterator]();
         const joined = Object.entries(response.headersDistinct).map(([name, values]) => [
             name,

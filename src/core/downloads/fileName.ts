@@ -26,6 +26,8 @@ const UNNAMED = 'download';
 /** File systems allow 255, and room is kept for a counter and a temporary ending. */
 const MOST_BYTES = 200;
 const EXTENSION = /(\.tar)?\.[a-z\d]{1,10}$/i;
+/** These say nothing of the file that an address gives. */
+const ADDRESS_ENDING = /\.(php|as[ph]x?|jsp|cgi|do|\d{4,}(v\d+)?)$/i;
 /** Control characters, and the marks of direction that can make `gpj.apk` read as `kpa.jpg`. */
 const INVISIBLE = /[^ -~\u00a0-\uffff]|[\u061c\u200b\u200e\u200f\u2028-\u202e\u2066-\u2069\ufeff]/g;
 
@@ -65,24 +67,27 @@ export function cleanFileName(text: string): string {
 }
 
 function nameInHeader(contentDisposition: string): string {
-    const { filename = '', 'filename*': extended } = parse(contentDisposition).parameters;
+    // Read as parameters alone, since some servers leave out the type before them.
+    const { filename = '', 'filename*': extended } = parse(`;${contentDisposition}`).parameters;
     // Many servers put UTF-8 into the plain parameter: percent-encoded, or raw, which then arrives as Latin-1.
     return extended ? filename : percentDecoded(percentDecoded(escape(filename), filename));
+}
+
+function extensionFor(type: string): string | null {
+    // The library would give `mpga` and `bin`.
+    if (type === 'audio/mpeg') {
+        return 'mp3';
+    }
+    return type === 'application/octet-stream' ? null : mime.getExtension(type);
 }
 
 export function fileNameFrom({ contentDisposition = '', suggested = '', url, contentType }: NameClues): string {
     const given = cleanFileName(nameInHeader(contentDisposition)) || cleanFileName(suggested);
     const path = (isWebUrl(url) && parseUrl(url)?.pathname) || '';
     const name = given || cleanFileName(percentDecoded(path)) || UNNAMED;
-    const type = mediaTypeOf(contentType);
-    const fitting =
-        type === 'application/octet-stream' ? null : type === 'audio/mpeg' ? 'mp3' : mime.getExtension(type);
-    // The ending of an address, such as `.php`, need not be that of a file.
-    const hasEnding = given
-        ? EXTENSION.test(name)
-        : kindOf(name) !== 'other' || mime.getType(splitName(name)[1]) !== null;
-    const isPlainText = type === 'text/plain' && EXTENSION.test(name);
-    return hasEnding || isPlainText || !fitting ? name : `${name}.${fitting}`;
+    const fitting = extensionFor(mediaTypeOf(contentType));
+    const hasEnding = EXTENSION.test(name) && (given !== '' || !ADDRESS_ENDING.test(name));
+    return hasEnding || !fitting ? name : `${name}.${fitting}`;
 }
 
 /** Phones' shared folders ignore letter case. */
