@@ -29,8 +29,11 @@ function serveHanging(sites: Sites) {
             if (c.req.method === 'HEAD') {
                 return c.body(null, 403);
             }
-            const breakOff = server.isHanging ? { after: 700_000, by: 'stall' } : undefined;
-            await sendReply(c.env.outgoing, { ...replyTo(c.env.incoming.headers, FILE), breakOff });
+            const reply = replyTo(c.env.incoming.headers, FILE);
+            const breakOff = server.isHanging
+                ? { after: Math.floor((reply.end - reply.start) / 8), by: 'stall' }
+                : undefined;
+            await sendReply(c.env.outgoing, { ...reply, breakOff });
             return RESPONSE_ALREADY_SENT;
         }),
     );
@@ -205,6 +208,27 @@ test('files that a page makes or names are saved, whatever its security policy',
     });
     await expect(phone.screen.locator('[data-tab]')).toHaveCount(1);
     await expect(phone.screen.getByRole('dialog')).toHaveCount(0);
+});
+
+test('a long press saves an image, or a link, whose expired address can be replaced', async ({ phone, sites }) => {
+    const picture = '<svg xmlns="http://www.w3.org/2000/svg" width="90" height="90"/>';
+    const body = `<p><a href="http://files.localhost/map-pack.zip?until=1">Maps</a></p>
+        <img src="data:image/svg+xml;base64,${btoa(picture)}">`;
+    serveHanging(sites).isHanging = false;
+    await phone.visit(serve(sites, 'gallery', { '/': body }));
+    await phone.page.longPress('img');
+    await phone.tap('Save image', 'Download');
+    await phone.page.longPress('a');
+    await phone.tap('Download link', 'Download', 'Menu', 'Downloads');
+    await expect(phone.control('map-pack.zip')).toContainText('The link was refused or has expired (410)');
+    await phone.tap('map-pack.zip');
+    await phone.photograph('download-failed');
+    await phone.tap('Replace link');
+    await phone.fill('A fresh link to the same file', 'http://big.localhost/map-pack.zip');
+    await phone.tap('Resume');
+    await expectSaved(phone).toEqual({ 'download.svg': sha256(picture), 'map-pack.zip': FILE.sha256() });
+    await phone.tap('Clear finished', 'Clear');
+    await expect(phone.text('No downloads yet')).toBeVisible();
 });
 
 test('one tap ends a flood of downloads, and nothing is saved', async ({ phone, sites }) => {

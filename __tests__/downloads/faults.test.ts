@@ -233,6 +233,18 @@ describe('nothing is saved, the reason is given, and Retry then works, when the 
     });
 });
 
+test('no kind of file is replaced by a Wi-Fi portal or a JSON error, and a page that changes is still saved', async () => {
+    const html = { 'content-type': 'text/html' };
+    const afterReset = later =>
+        serveFile((_, exchange) => (exchange.count === 1 ? reset(500_000) : later(exchange.request.headers)));
+    const app = new TestDownloader();
+    const portal = await app.fetch((await afterReset(() => page(200))).url, { name: 'island.mbtiles' });
+    const complaint = await app.fetch((await afterReset(() => page(200, { 'content-type': 'application/json' }))).url);
+    expect([portal.error, complaint.error]).toEqual([{ reason: 'webPage' }, { reason: 'webPage' }]);
+    const { url } = await afterReset(headers => replyTo(headers, CHANGED, html));
+    app.expectSaved(await app.fetch(url, { name: 'manual.html' }), CHANGED);
+});
+
 test('ranges go to where the link led, and the link is asked again once that has expired', async () => {
     let signature = 0;
     const { url, requests } = await serveFile((reply, { request }) => {

@@ -157,6 +157,14 @@ describe('an incognito download', () => {
     });
 });
 
+test('a long list is read whole and in order', async () => {
+    const app = new TestDownloader();
+    const first = await app.fetch((await serveFile()).url);
+    const others = Array.from({ length: 250 }, (_, i) => ({ ...first, id: `${1000 - i}` }));
+    await app.repository.save(others);
+    expect((await app.restart()).downloads.all.value).toEqual([first, ...others]);
+});
+
 test('clearing by site or by time forgets finished entries, and keeps their files and the unfinished ones', async () => {
     const { app, id } = await midway();
     const { url } = await serveFile();

@@ -1,8 +1,10 @@
 import * as v from 'valibot';
 import { type Download, DOWNLOAD_STATES } from '../core/downloads/download';
 import { FAILURE_REASONS } from '../core/downloads/failure';
-import type { Database, SqlStatement } from '../services/storage';
+import type { Database, SqlRow, SqlStatement } from '../services/storage';
 import { Flag, Json, upsert, validRows } from './rows';
+
+const BATCH = 100;
 
 const MaybeText = v.nullable(v.string());
 const Figure = v.optional(v.number());
@@ -31,10 +33,16 @@ const DownloadRow = v.object({
 export class DownloadsRepository {
     constructor(private readonly database: Database) {}
 
-    /** Oldest first. */
+    /** Oldest first. They are read in batches, so that checking a long list does not hold up page requests. */
     async load(): Promise<Download[]> {
-        const rows = await this.database.query('SELECT * FROM downloads ORDER BY rowid');
-        return validRows(rows, DownloadRow).map(row => ({ ...row, incognito: false }));
+        const sql = `SELECT rowid AS place, * FROM downloads WHERE rowid > ? ORDER BY rowid LIMIT ${BATCH}`;
+        const downloads: Download[] = [];
+        let rows: SqlRow[] = [];
+        do {
+            rows = await this.database.query(sql, [rows[BATCH - 1]?.place ?? 0]);
+            downloads.push(...validRows(rows, DownloadRow).map(row => ({ ...row, incognito: false })));
+        } while (rows.length === BATCH);
+        return downloads;
     }
 
     /** Incognito downloads are left out. */

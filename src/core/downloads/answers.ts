@@ -1,6 +1,6 @@
-import type { Version } from './download';
+import type { Download, Version } from './download';
 import { DownloadError } from './failure';
-import { kindOf, mediaTypeOf } from './fileName';
+import { mayBeOfType } from './fileName';
 
 /** A response's status, and its headers by lower-case name. */
 export interface Answer {
@@ -16,6 +16,8 @@ export interface Opening {
     /** Null if the rest may not be fetched in ranges. */
     version: Version | null;
 }
+
+type KnownFile = Pick<Download, 'fileName' | 'totalBytes'>;
 
 /** How servers turn down a Range header itself. An empty file has no range to give, so it earns a 416. */
 const RANGE_REFUSALS = [400, 405, 406, 416, 501];
@@ -71,9 +73,11 @@ export function assertSuccess({ status, headers }: Answer): void {
     }
 }
 
-/** A sign-in page or a Wi-Fi portal comes with status 200, and must not pass for the file. */
-function isWebPage({ headers }: Answer): boolean {
-    return mediaTypeOf(headers['content-type']) === 'text/html' && !headers['content-disposition'];
+/** A sign-in page, a Wi-Fi portal or an API's complaint comes with status 200, and must not pass for the file. */
+function assertNoPage({ headers }: Answer, fileName: string): void {
+    if (!headers['content-disposition'] && !mayBeOfType(fileName, headers['content-type'])) {
+        throw new DownloadError({ reason: 'webPage' });
+    }
 }
 
 function rangeOf(answer: Answer, from: number): { end: number; totalBytes: number } {
@@ -94,9 +98,7 @@ export function judgeOpening(answer: Answer, askedForRange: boolean, fileName: s
         throw new DownloadError({ reason: 'badRange' });
     }
     assertSuccess(answer);
-    if (isWebPage(answer) && kindOf(fileName) !== 'other') {
-        throw new DownloadError({ reason: 'webPage' });
-    }
+    assertNoPage(answer, fileName);
     if (answer.status === 206) {
         const opening = { ...rangeOf(answer, 0), version: askedForRange ? versionOf(answer) : null };
         if (opening.version === null && opening.end < opening.totalBytes) {
@@ -112,15 +114,18 @@ export function judgeOpening(answer: Answer, askedForRange: boolean, fileName: s
 }
 
 /** Judges the answer to a request for more of a known file, and gives where in the file its body ends. */
-export function judgeRange(answer: Answer, from: number, totalBytes: number | null, version: Version): number {
+export function judgeRange(
+    answer: Answer,
+    from: number,
+    { fileName, totalBytes }: KnownFile,
+    version: Version,
+): number {
     if (answer.status === 416 || answer.status === 412) {
         throw new DownloadError({ reason: 'changed' });
     }
     assertSuccess(answer);
-    if (answer.status !== 206 && isWebPage(answer)) {
-        throw new DownloadError({ reason: 'webPage' });
-    }
     if (!isSameVersion(answer, version)) {
+        assertNoPage(answer, fileName);
         throw new DownloadError({ reason: 'changed' });
     }
     const range = answer.status === 206 ? rangeOf(answer, from) : null;

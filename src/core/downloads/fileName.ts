@@ -35,8 +35,20 @@ export function kindOf(fileName: string): FileKind {
     return (Object.keys(KINDS) as (keyof typeof KINDS)[]).find(kind => KINDS[kind].test(fileName)) ?? 'other';
 }
 
-export function mediaTypeOf(contentType: string = ''): string {
+function mediaTypeOf(contentType: string = ''): string {
     return contentType.split(';', 1)[0].trim().toLowerCase();
+}
+
+/** Servers mislabel files freely, so only the types in which they give excuses count against a name. */
+export function mayBeOfType(fileName: string, contentType: string | undefined): boolean {
+    switch (mediaTypeOf(contentType)) {
+        case 'text/html':
+            return !EXTENSION.test(fileName) || ADDRESS_ENDING.test(fileName) || /\.([sx]?html?|txt)$/i.test(fileName);
+        case 'application/json':
+            return kindOf(fileName) === 'other';
+        default:
+            return true;
+    }
 }
 
 function splitName(name: string): [stem: string, extension: string] {

@@ -36,10 +36,11 @@ async function notify({ title, text, progress }: OngoingWork): Promise<void> {
 function createForegroundService(): Background {
     const inOrder = new Mutex();
     let isPrepared = false;
+    let task: Promise<void> | null = null;
     let endTask = (): void => {};
 
     async function prepare(name: string): Promise<void> {
-        notifications.registerForegroundService(() => new Promise(resolve => (endTask = resolve)));
+        notifications.registerForegroundService(() => task ?? Promise.resolve());
         notifications.onBackgroundEvent(async () => {});
         await notifications.createChannel({ id: ID, name, importance: AndroidImportance.LOW, vibration: false });
         isPrepared = true;
@@ -51,11 +52,13 @@ function createForegroundService(): Background {
         hold: work =>
             inOrder.runExclusive(async () => {
                 await (isPrepared || prepare(work.channel));
+                task ??= new Promise(resolve => (endTask = resolve));
                 await notify(work);
             }),
         release: () =>
             inOrder.runExclusive(async () => {
                 endTask();
+                task = null;
                 await notifications.stopForegroundService();
             }),
     };

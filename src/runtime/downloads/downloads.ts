@@ -168,7 +168,7 @@ export class Downloads {
                     1,
                     asking.signal,
                 );
-                judgeRange(answer, 0, download.totalBytes, changes.source);
+                judgeRange(answer, 0, download, changes.source);
             }
         } catch (error) {
             return failureOf(error, 'network');

@@ -165,7 +165,7 @@ export class Transfer {
 
     private async openRange({ segment, signal }: Connection, source: Source): Promise<Stream> {
         const response = await this.ranges.range(source, segment.next, segment.end, signal);
-        const end = judgeRange(response, segment.next, this.totalBytes, source);
+        const end = judgeRange(response, segment.next, { ...this.download, totalBytes: this.totalBytes }, source);
         this.source = { ...source, url: response.url };
         return { body: response.body, end };
     }

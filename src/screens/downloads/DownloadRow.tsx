@@ -47,7 +47,8 @@ export const DownloadRow = memo(({ download, onDetails }: DownloadRowProps): Rea
         }
         if (main && state !== 'done') {
             const label = t('downloads.actionOn', { action: main.title, name });
-            return <IconButton icon={main.icon} label={label} onPress={() => attempt(main.run)} />;
+            // The key makes Resume a new button, which takes a tap while Pause is still closing the connections.
+            return <IconButton key={state} icon={main.icon} label={label} onPress={() => attempt(main.run)} />;
         }
         return <IconButton icon="more" kind="plain" label={t('downloads.detailsOf', { name })} onPress={showDetails} />;
     }

@@ -53,5 +53,5 @@ export function Stepper({
 
 const styles = StyleSheet.create({
     stepper: { flexDirection: 'row', alignItems: 'center' },
-    value: { minWidth: 40 },
+    value: { minWidth: 46 },
 });

@@ -9,6 +9,9 @@ export function speedText(bytesPerSecond: number, t: TFunction): string {
 }
 
 export function amountText({ receivedBytes, totalBytes }: Download | Activity, t: TFunction): string {
+    if (totalBytes === null && receivedBytes === 0) {
+        return t('downloads.unknownSize');
+    }
     const received = prettyBytes(receivedBytes);
     return totalBytes === null || totalBytes === receivedBytes
         ? received
