@@ -23,13 +23,20 @@ interface MessageHandler {
 // Taken before the page can replace them.
 const { parse } = JSON;
 const { apply, defineProperty } = Reflect;
+const { hasOwn } = Object;
 const { then } = Promise.prototype;
+const readData = Object.getOwnPropertyDescriptor(MessageEvent.prototype, 'data')?.get as () => string;
+
+/** Whether it comes as a true event or as a plain object. */
+function textOf(event: Event): string {
+    return hasOwn(event, 'data') ? (event as MessageEvent<string>).data : apply(readData, event, []);
+}
 
 /** The first script of a world does this, so that no later one, nor the page, can listen in. */
 function hideBehindSwitchboard(port: SharedPort): Switchboard {
     const receivers = bare<Record<string, Receiver | undefined>>({});
     port.addEventListener('message', event => {
-        const reply = bare<BridgeReply>(parse((event as MessageEvent<string>).data));
+        const reply = bare<BridgeReply>(parse(textOf(event)));
         const receive = receivers[reply.channel];
         receive?.(reply);
     });

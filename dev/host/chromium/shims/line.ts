@@ -1,3 +1,4 @@
+import { bare } from '../../../../src/page/bare';
 import type { PagePermission } from '../../../../src/services/webViewClient';
 
 export const BINDING = '__winnowToHost';
@@ -28,5 +29,5 @@ export function openLine(): Line {
             }
         },
     });
-    return { send: message => toHost(stringify(message)), listen: listener => listeners.push(listener) };
+    return { send: message => toHost(stringify(bare(message))), listen: listener => listeners.push(listener) };
 }
