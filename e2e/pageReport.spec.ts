@@ -59,9 +59,9 @@ test('the week’s count outlives a restart, leaves out incognito, and forgets a
 async function openBrokenShop(phone, sites) {
     const hosts = ['a', 'b', 'basket', 'c', 'd'];
     const rules = [...hosts, 'payment'].map(host => `||${host}.localhost^`);
-    await phone.subscribe(
-        `${serve(sites, 'rules', { '/list.txt': [...rules, '##.advert', '##.offer'].join('\n') })}/list.txt`,
-    );
+    rules.push('##.advert', '##.offer', 'shop.localhost##+js(set, isShut, true)');
+    serve(sites, 'rules', { '/list.txt': rules.join('\n') });
+    await phone.subscribe('rules.localhost/list.txt');
     serve(sites, 'basket', { '/a.js': `document.write('<script src="http://payment.localhost/a.js"></script>')` });
     serve(sites, 'payment', { '/a.js': 'canPay = true' });
     const scripts = hosts.map(host => `<script src="http://${host}.localhost/a.js"></script>`).join('');

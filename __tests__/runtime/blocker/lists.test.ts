@@ -78,6 +78,7 @@ test.each([
     ['short of a section', 'DELETE FROM sections WHERE rowid = 1'],
 ])('a snapshot that is %s is rebuilt from the stored text, with no fetch', async (_, damage) => {
     const { storage, id } = await openFetched();
+    expect(await storage.snapshots.load(id)).not.toBeNull();
     await (await storage.snapshots.database).query(damage);
     expect(await storage.snapshots.load(id)).toBeNull();
     answerWith(c => c.notFound());

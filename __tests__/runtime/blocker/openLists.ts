@@ -5,6 +5,9 @@ import { listCompiler } from '../../../src/runtime/blocker/listCompiler';
 import { FilterLists } from '../../../src/runtime/blocker/lists';
 import { openStorage } from '../../support/openStorage';
 
+// Jest puts Node's ArrayBuffer in place of the one that typed arrays have here, so a snapshot's bytes would not be one.
+global.ArrayBuffer = new Uint32Array().buffer.constructor;
+
 /** The lists and custom rules as the app starts them, on real SQLite and HTTP. Hand `storage` on to restart. */
 export async function openLists({ sitesPort = 0, offers = [], storage = null } = {}) {
     storage ??= (await openStorage()).storage;

@@ -98,7 +98,7 @@ export function DiagnosisStep({ stage, trial, remedies }: Diagnosis): ReactEleme
         );
     }
     return (
-        <Panel title={t('blocker.repair.found')} detail={t('blocker.repair.foundHint')}>
+        <Panel title={t('blocker.repair.found')} detail={t('blocker.repair.foundHint', { count: remedies.length })}>
             <Text size="small" face="code" numberOfLines={6} style={styles.remedies}>
                 {remedies.join('\n')}
             </Text>
