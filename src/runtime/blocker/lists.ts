@@ -167,7 +167,8 @@ export class FilterLists {
     }
 
     private activate(): void {
-        const active = [OWN_RULES_ID, ...this.all.value.map(list => list.id)].flatMap(id => {
+        const enabled = this.all.value.filter(list => list.enabled);
+        const active = [OWN_RULES_ID, ...enabled.map(list => list.id)].flatMap(id => {
             const snapshot = id === OWN_RULES_ID ? this.customRules.snapshot.value : this.snapshots.get(id);
             return snapshot ? { id, snapshot } : [];
         });
