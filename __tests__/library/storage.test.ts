@@ -71,14 +71,14 @@ describe('history', () => {
     });
 
     test.each([
-        ['a site', { site: 'zqxsecret.org' }, 1500],
-        ['a range', { since: 10_000 }, 1500],
-        ['everything', {}, 0],
-    ])('clearing %s leaves no byte of it in the file', async (_, scope, left) => {
+        ['a site', { site: 'zqxsecret.org' }, 200, 100],
+        ['a long range', { since: 10_000 }, 2400, 1200],
+        ['everything', {}, 1200, 0],
+    ])('clearing %s leaves no byte of it in the file', async (_, scope, length, left) => {
         const folder = scratchFolder();
         const { storage, database } = await openStorage(folder);
         const traces = () => readFileSync(join(folder, 'winnow.db'), 'latin1').match(/zqx\w*|qxsecret|qxtitle/g) ?? [];
-        const entries = Array.from({ length: 3000 }, (__, i) => {
+        const entries = Array.from({ length }, (__, i) => {
             const n = (i * 7919) % 3001;
             return i % 2
                 ? entry(`https://s${n % 97}.zqxsecret.org/${n}`, `w${n}zqxtitle`, 10_000 + n, 1 + (n % 9))

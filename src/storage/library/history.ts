@@ -25,6 +25,7 @@ const EntryRow = v.object({
 });
 const COLUMNS = Object.keys(EntryRow.entries).join();
 const FAVOURITES = 300;
+const FEW_ENTRIES = 100;
 
 const FREE_SEQ = `CASE WHEN ?4 NOT IN (SELECT seq FROM history) THEN ?4 ELSE (
     SELECT seq + 1 FROM history WHERE seq >= ?4 AND seq + 1 NOT IN (SELECT seq FROM history) ORDER BY seq LIMIT 1
@@ -36,6 +37,16 @@ function insert(entry: HistoryEntry, onConflict: string = ''): SqlStatement {
         `INSERT INTO history (${COLUMNS}, host, terms, seq)
          VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8, ${FREE_SEQ}) ${onConflict}`,
         [entry.id, entry.url, entry.title, Math.round(entry.visitedAt), entry.visitCount, entry.updatedAt, host, terms],
+    ];
+}
+
+/** Scrubbing one entry's words from the search index is slow. For many entries it is quicker to build the index anew. */
+function withNewIndex(deletion: SqlStatement[]): SqlStatement[] {
+    return [
+        ["INSERT INTO historySearch (historySearch, rank) VALUES ('secure-delete', 0)"],
+        ...deletion,
+        ["INSERT INTO historySearch (historySearch) VALUES ('rebuild')"],
+        ["INSERT INTO historySearch (historySearch, rank) VALUES ('secure-delete', 1)"],
     ];
 }
 
@@ -93,10 +104,13 @@ export class HistoryRepository {
         return this.erase(bury('history', 'id IN (SELECT value FROM json_each(?))', [JSON.stringify(ids)], now));
     }
 
-    clear({ since = 0, site }: HistoryScope, now: number): Promise<void> {
-        const ofSite = site === undefined ? '' : " AND substr('.' || host, ?) = ?";
-        const suffix = site === undefined ? [] : [-site.length - 1, `.${site}`];
-        return this.erase(bury('history', `seq >= ? AND visitedAt >= ?${ofSite}`, [since, since, ...suffix], now));
+    async clear({ since = 0, site }: HistoryScope, now: number): Promise<void> {
+        const condition = `seq >= ? AND visitedAt >= ?${site === undefined ? '' : " AND substr('.' || host, ?) = ?"}`;
+        const parameters = [since, since, ...(site === undefined ? [] : [-site.length - 1, `.${site}`])];
+        const beyondFew = `SELECT 1 FROM history WHERE ${condition} LIMIT 1 OFFSET ${FEW_ENTRIES}`;
+        const isLarge = (await this.database.query(beyondFew, parameters)).length > 0;
+        const deletion = bury('history', condition, parameters, now);
+        await this.erase(isLarge ? withNewIndex(deletion) : deletion);
     }
 
     private async erase(statements: SqlStatement[]): Promise<void> {
