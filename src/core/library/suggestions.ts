@@ -18,7 +18,7 @@ export const SUGGESTION_LIMIT = 8;
 
 const WEEK_MS = 7 * 24 * 3_600_000;
 /** One point is worth a doubling of the visits. */
-const POINTS = { typedAddress: 8, frontPage: 3, tab: 4, bookmark: 3, justVisited: 2 };
+const POINTS = { typedAddress: 8, frontPage: 3, tab: 5, bookmark: 4, justVisited: 2 };
 
 function pointsForVisits({ visitCount, visitedAt }: HistoryEntry, now: number): number {
     return Math.log2(1 + visitCount) + POINTS.justVisited / (1 + Math.max(0, now - visitedAt) / WEEK_MS);
