@@ -31,7 +31,7 @@ test('acceptance 8: an incognito sign-in ends with its last tab, and leaves no h
     await phone.tap('Tabs');
     await expect(phone.control('Island Forum').locator('img[src^="data:image/jpeg"]')).toHaveCount(2);
     await phone.photograph('incognito-tabs');
-    expect(await (await phone.device.run).sql.open('winnow.db').query(STORED_TABS)).toHaveLength(1);
+    expect(await (await phone.device.run).api.database.query('winnow.db', STORED_TABS)).toHaveLength(1);
     await phone.tap('More', 'Close all tabs');
     await expect(phone.text('No incognito tabs')).toBeVisible();
     await expect(phone.control('Undo')).toHaveCount(0);

@@ -104,6 +104,28 @@ test('groups are made, filled by drag or by menu, renamed, recoloured, deleted a
     await expectGrid(phone).toEqual(['Island trip · 1', TIDES, 'Other tabs · 2', NEWS, FORUM]);
 });
 
+test('of 200 tabs one gets a web view, and the grid opens at it with few cards mounted', async ({ phone }) => {
+    const { api } = await phone.device.run;
+    await api.database.transact('winnow.db', [
+        ['DELETE FROM tabs'],
+        ...Array.from({ length: 200 }, (_, i) => [
+            'INSERT INTO tabs (id, url, title, lastActive, position) VALUES (?, ?, ?, ?, ?)',
+            [`tab ${i}`, 'http://forum.localhost/', `Thread ${i}`, Number(i === 150), i],
+        ]),
+    ]);
+    await phone.start();
+    await phone.page.expect('document.title').toBe(FORUM);
+    await expect(phone.screen.locator('[data-tab]')).toHaveCount(1);
+    await phone.tap('Tabs');
+    await expect(phone.control(FORUM)).toBeInViewport({ ratio: 0.9 });
+    expect(await phone.control(/^Thread/).count()).toBeLessThan(30);
+    await phone.photograph('tabs-many');
+    await phone.control('Thread 151').click({ delay: 1000 });
+    await phone.photograph('tabs-options');
+    await phone.tap('Open in split view');
+    await expect(phone.screen.locator('[data-visible=true]')).toHaveCount(2);
+});
+
 test('System Back closes an overlay, goes back in the page, returns to the opener, then leaves', async ({
     phone,
     sites,
