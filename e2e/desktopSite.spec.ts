@@ -32,6 +32,7 @@ test('desktop site takes one tap, is kept for the site, and is right from the fi
     await phone.visit('wide.localhost');
     await phone.loading(() => phone.tap('Menu', 'Desktop site'));
     await phone.page.expect(LOOK).toBe(DESKTOP);
+    await phone.page.expect('Math.round(visualViewport.width)').toBe(1024);
     expect(editionsAsked(sites, 'http://wide.localhost/')).toEqual(['phone', 'desktop']);
 
     await follow('#link', 'http://narrow.localhost/linked', PHONE);
@@ -40,6 +41,7 @@ test('desktop site takes one tap, is kept for the site, and is right from the fi
     await phone.page.expect(`location.host + ${LOOK}`).toBe(`narrow.localhost${PHONE}`);
     await phone.tap('Forward');
     await phone.page.expect(`location.host + ${LOOK}`).toBe(`wide.localhost${DESKTOP}`);
+    await expect(phone.control('Reload')).toBeVisible();
 
     await follow('#sign-in', 'http://narrow.localhost/sign-in', DESKTOP);
     expect(await phone.page.evaluate('setTimeout(close), opener !== null')).toBe(true);

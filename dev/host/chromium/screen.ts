@@ -29,6 +29,10 @@ export class Screen {
         });
         // A cast that was asked for in the midst of a change of process does not start.
         session.on('Page.domContentEventFired', () => this.cast());
+        // The picture that would tell of a new document's zoom can be dropped.
+        session.on('Page.loadEventFired', async () => {
+            this.zoom = (await session.offer('Page.getLayoutMetrics'))?.cssVisualViewport.scale ?? this.zoom;
+        });
     }
 
     get isVisible(): boolean {

@@ -1,21 +1,26 @@
 import { watchElements } from '../watchElements';
 
 const VIEWPORT_TAG = 'meta[name="viewport" i]';
-const WIDE = 'width=1024';
-/** A reload brings back the zoom that the narrow layout had, unless it is ruled out until the page has loaded. */
-const WIDE_AND_ZOOMED_OUT = `${WIDE}, maximum-scale=0.25`;
+const WIDTH = 1024;
 
-let viewport = WIDE_AND_ZOOMED_OUT;
+let viewport: string | undefined;
+
+/** A reload brings back the zoom that the narrow layout had, unless it is ruled out until the page has loaded. */
+function zoomedOut(): string {
+    const room = (visualViewport && visualViewport.width * visualViewport.scale) || screen.width;
+    return `width=${WIDTH}, maximum-scale=${room / WIDTH}`;
+}
 
 // A site that adapts to the width would otherwise look the same under any user agent.
 function widen(tag: Element): void {
+    viewport ??= zoomedOut();
     if (tag.getAttribute('content') !== viewport) {
         tag.setAttribute('content', viewport);
     }
 }
 
 function allowZoom(): void {
-    viewport = WIDE;
+    viewport = `width=${WIDTH}`;
     document.querySelectorAll(VIEWPORT_TAG).forEach(widen);
 }
 
