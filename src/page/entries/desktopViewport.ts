@@ -2,6 +2,7 @@ import { watchElements } from '../watchElements';
 
 const VIEWPORT_TAG = 'meta[name="viewport" i]';
 const WIDTH = 1024;
+const HAS_RUN = Symbol.for('desktopViewport');
 
 let viewport: string | undefined;
 
@@ -24,7 +25,9 @@ function allowZoom(): void {
     document.querySelectorAll(VIEWPORT_TAG).forEach(widen);
 }
 
-if (window === top) {
+// Its registration can begin too late for a document, so it is sent again. It can end too late as well.
+if (window === top && !(HAS_RUN in window) && !navigator.userAgent.includes('Mobile')) {
+    Object.defineProperty(window, HAS_RUN, {});
     watchElements(VIEWPORT_TAG, ['name', 'content'], widen, () => {});
     addEventListener('load', () => requestAnimationFrame(() => setTimeout(allowZoom)));
     addEventListener('touchstart', allowZoom, { capture: true, once: true, passive: true });

@@ -100,6 +100,8 @@ export function keepDesktopMode({ port, pages, setup, navigator, bridge }: Web, 
             switchTo(page, page.current.origin);
             await setup.apply(page);
             await port.commands.reload(tabId);
+        } else if (modeOf(page).isDesktop) {
+            await port.commands.run(tabId, desktopViewport);
         }
     });
     sites.watch((now, before) => {
