@@ -1,3 +1,4 @@
+import { exceptionTo } from '../../../src/core/filters/network/exceptionTo';
 import { compile, engineOf, rulesFor } from './engineOf';
 
 const PAGE = 'https://www.site.co.uk/';
@@ -17,6 +18,14 @@ test.each([
     ['/Ad.js$match-case', 'https://x.example/Ad.js', 'https://x.example/ad.js'],
     ['/a.js$third-party', 'https://other.co.uk/a.js', 'https://cdn.site.co.uk/a.js'],
     ['/a.js$~third-party', 'https://site.co.uk/a.js', 'https://mysite.co.uk/a.js'],
+    ['://static.ads.*/a', 'https://static.ads.example/a', 'https://static.example/ads./a'],
+    ['/static/ad.', 'https://static.example/static/ad.js', 'https://static.example/ad.js'],
+    ['/\\/ads\\/\\d+/', 'https://x.example/ads/1', 'https://x.example/ads/a'],
+    ['/$web/ad.js$script', 'https://x.example/$web/ad.js', 'https://x.example/web/ad.js'],
+    ['/a.js$strict1p', 'https://www.site.co.uk/a.js', 'https://cdn.site.co.uk/a.js'],
+    ['/a.js$1p,strict-third-party', 'https://cdn.site.co.uk/a.js', 'https://www.site.co.uk/a.js'],
+    ['/a.js$to=ads.*|~good.ads.org', 'https://x.ads.org/a.js', 'https://good.ads.org/a.js'],
+    ['*$script,domain=site.*,denyallow=cdn.org|b.org', 'https://x.example/', 'https://a.b.org/'],
     ['||münchen.de^', 'https://xn--mnchen-3ya.de/', 'https://munchen.de/'],
 ])('%s blocks %s and not %s', (rule, hit, miss) => {
     const engine = engineOf(rule);
@@ -39,10 +48,39 @@ test.each([
     ['||x.example^\n@@||x.example^\n/a.js|$important', 'script', true],
     ['||x.example^$3p,script\n||x.example^$script,third-party,badfilter', 'script', false],
     ['||x.example^$script\n||x.example^$badfilter', 'script', true],
+    ['*$script,domain=a.org|site.co.uk\n$script,domain=site.co.uk,badfilter', 'script', false],
+    ['*$script,domain=a.org|site.co.uk\n$script,domain=a.org,badfilter', 'script', true],
+    ['/a.js$domain=a.org|/^w{2,3}\\.(site|other)\\./', 'script', true],
+    ['/a.js$domain=~/^www\\./', 'script', false],
+    ['/a.js$method=GET|head', 'script', true],
+    ['/a.js$method=~get', 'script', false],
+    ['/a.js$script,___,reason=ads', 'script', true],
+    ['||x.example^\n@@||site.co.uk^$genericblock', 'script', false],
+    ['||x.example^$domain=site.co.uk\n@@||site.co.uk^$genericblock', 'script', true],
+    ['||x.example^$domain=site.co.uk\n@@||site.co.uk^$urlblock', 'script', false],
+    ['||x.example^\n@@||other.co.uk^$urlblock', 'script', true],
+    ['||x.example^', 'document', true],
+    ['||x.example/a.js', 'document', false],
+    ['||x.example^$script', 'document', false],
+    ['||x.example^$all\n@@/a.js', 'document', false],
+    ['||x.example^', 'popup', false],
+    ['||x.example^$all', 'popup', true],
+    ['*$popunder,domain=site.co.uk', 'popunder', true],
 ])('%j on a %s blocks: %s, in one list or in several', (rules, type, blocked) => {
     for (const engine of [engineOf(rules), engineOf(...rules.split('\n'))]) {
         expect(engine.match('https://x.example/a.js', PAGE, type)?.blocked ?? false).toBe(blocked);
     }
+});
+
+test.each([
+    ['||x.example^', 'script'],
+    ['||x.example^$important,redirect=noopjs', 'script'],
+    ['/\\/a\\.js$/$popup,important,domain=site.co.uk|other.example', 'popup'],
+    ['$script,from=site.*|other.example,denyallow=cdn.example', 'script'],
+])('the exception made for %s undoes it on one site only', (rule, type) => {
+    const engine = engineOf(rule, exceptionTo(rule, 'site.co.uk'));
+    expect(engine.match('https://x.example/a.js', PAGE, type).blocked).toBe(false);
+    expect(engine.match('https://x.example/a.js', 'https://other.example/', type).blocked).toBe(true);
 });
 
 test('a verdict names its rule and its list', () => {

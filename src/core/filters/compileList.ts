@@ -78,7 +78,7 @@ class ListReader {
             this.conditions.read(line);
             return;
         }
-        const hosts = line[0] === '|' || line[0] === '/' ? null : hostsOnLine(line);
+        const hosts = '|/#@'.includes(line[0]) ? null : hostsOnLine(line);
         if (hosts === null) {
             this.readRule(line, i);
         } else if (typeof hosts === 'string') {

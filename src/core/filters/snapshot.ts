@@ -27,7 +27,7 @@ const SECTION_KINDS: { [Name in keyof Snapshot]: Snapshot[Name] extends string ?
     byPage: 'table',
     byToken: 'table',
     tokens: 'lines',
-    exceptionTokens: 'lines',
+    tokenExceptions: 'lines',
     unkeyed: 'lines',
     genericNames: 'lines',
     genericSelectors: 'lines',

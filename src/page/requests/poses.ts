@@ -6,6 +6,7 @@ type Fields = Record<string, unknown>;
 const page = window as unknown as Record<string, Fields | undefined>;
 /** The code with which Google's video player says that it has no ad to show. */
 const NO_ADS = 1009;
+const WIDGETS = 'adthrive COMSCORE nitroAds OBR optimizely PopAds popns pSUPERFLY sensorsDataAnalytic201505';
 
 /** Pages wait for these calls before they follow a link or show their content. */
 function callBack(callback: unknown, ...values: unknown[]): void {
@@ -119,5 +120,5 @@ export const POSES: Record<PosingScript, () => void> = {
     publisherTag() {
         page.googletag = inert({ apiReady: true, pubadsReady: true, cmd: drain(page.googletag?.cmd, callBack) });
     },
-    widgets: () => ['COMSCORE', 'OBR', 'pSUPERFLY'].forEach(name => (page[name] = inert())),
+    widgets: () => WIDGETS.split(' ').forEach(name => (page[name] = inert())),
 };

@@ -1,7 +1,8 @@
 import { hostOfNormalised, isInScope, namesOf } from '../hosts';
 import { BLOCKING_SWITCHES, SUB_RESOURCES, TYPE_BITS } from '../requestTypes';
+import type { Exclusions } from './exclusions';
 import { compilePattern, isHostPattern, literalOf, type UrlTest } from './pattern';
-import type { NetworkRule } from './rule';
+import { type NetworkRule, patternOf } from './rule';
 
 /** The rule that decided a request. */
 export interface Verdict {
@@ -34,31 +35,61 @@ export interface Probe {
     all: Set<NetworkRule> | null;
 }
 
-/** A rule made ready to be tried, with its cheapest checks laid out flat. */
-export interface Candidate {
-    rank: number;
-    mask: number;
-    literal: string;
-    source: NetworkRule;
-    /** Compiled the first time that all else fits. */
-    test: UrlTest | null;
-    verdict: Verdict;
-}
-
 const always: UrlTest = () => true;
 
-export function toCandidate(source: NetworkRule, listId: string): Candidate {
-    const { text, pattern, isException, options } = source;
-    // Such a rule is only ever found under the request's own host, which proves its pattern.
-    const hostOnly = isHostPattern(pattern);
-    return {
-        rank: (isException ? EXCEPTION : BLOCK) + (options.important ? IMPORTANCE : 0),
-        mask: maskOf(source, hostOnly),
-        literal: hostOnly ? '' : literalOf(pattern).toLowerCase(),
-        source,
-        test: hostOnly ? always : null,
-        verdict: { blocked: !isException, rule: text, listId },
-    };
+/**
+ * A rule that a key has led to. Most are ruled out by their literal alone, so each is parsed only once a URL has that.
+ * Until then its mask and rank rule out nothing.
+ */
+export class Candidate {
+    mask = -1;
+    rank = Infinity;
+    readonly pattern: string;
+    readonly literal: string;
+    parsed: { rule: NetworkRule; verdict: Verdict; test: UrlTest | null } | null = null;
+
+    constructor(
+        private readonly text: string,
+        private readonly listId: string,
+        private readonly exclusions: Exclusions,
+    ) {
+        this.pattern = patternOf(text);
+        this.literal = literalOf(this.pattern).toLowerCase();
+    }
+
+    fits(mask: number): boolean {
+        if (this.mask === -1) {
+            this.parse();
+        }
+        return (this.mask & mask) === mask;
+    }
+
+    /** Its rule, if that matches. */
+    tryOn(probe: Probe): NetworkRule | null {
+        const parsed = this.fits(probe.mask) ? this.parsed : null;
+        if (parsed === null) {
+            return null;
+        }
+        const { scope, targets, methods, matchCase } = parsed.rule.options;
+        const matches =
+            (scope === null || isInScope(scope, probe.pageNames)) &&
+            (parsed.test ??= compilePattern(this.pattern, matchCase))?.(matchCase ? probe.url : probe.lowerUrl) &&
+            (methods === null || isInScope(methods, [probe.method.toLowerCase()])) &&
+            (targets === null || isInScope(targets, namesOf(hostOfNormalised(probe.lowerUrl))));
+        return matches ? parsed.rule : null;
+    }
+
+    private parse(): void {
+        const rule = this.exclusions.inForce(this.text);
+        // Such a rule is only ever found under the request's own host, which proves its pattern.
+        const hostOnly = isHostPattern(this.pattern);
+        this.mask = rule ? maskOf(rule, hostOnly) : 0;
+        if (rule) {
+            const verdict = { blocked: !rule.isException, rule: this.text, listId: this.listId };
+            this.rank = (rule.isException ? EXCEPTION : BLOCK) + (rule.options.important ? IMPORTANCE : 0);
+            this.parsed = { rule, verdict, test: hostOnly ? always : null };
+        }
+    }
 }
 
 function maskOf({ isException, options }: NetworkRule, hostOnly: boolean): number {
@@ -81,29 +112,13 @@ export function strongest(candidates: Candidate[], probe: Probe, best: Candidate
         if ((candidate.mask & mask) !== mask || candidate.rank <= rank || lowerUrl.indexOf(candidate.literal) < 0) {
             continue;
         }
-        if (!matches(candidate, probe)) {
-            continue;
-        }
-        if (probe.all === null) {
+        const rule = candidate.tryOn(probe);
+        if (rule !== null && probe.all !== null) {
+            probe.all.add(rule);
+        } else if (rule !== null && candidate.rank > rank) {
             best = candidate;
             rank = candidate.rank;
-        } else {
-            probe.all.add(candidate.source);
         }
     }
     return best;
-}
-
-function matches(candidate: Candidate, probe: Probe): boolean {
-    const { pattern, options } = candidate.source;
-    const { scope, targets, methods, matchCase } = options;
-    if (scope !== null && !isInScope(scope, probe.pageNames)) {
-        return false;
-    }
-    candidate.test ??= compilePattern(pattern, matchCase);
-    return (
-        candidate.test?.(matchCase ? probe.url : probe.lowerUrl) === true &&
-        (methods === null || isInScope(methods, [probe.method.toLowerCase()])) &&
-        (targets === null || isInScope(targets, namesOf(hostOfNormalised(probe.lowerUrl))))
-    );
 }

@@ -17,9 +17,9 @@ export interface NetworkSections {
     /** By the hosts of the pages on which the rule applies. */
     byPage: RuleTable;
     byToken: RuleTable;
-    /** The keys of `byToken`, and those among them that have exceptions. */
+    /** The keys of `byToken`, and its exceptions once more. */
     tokens: string;
-    exceptionTokens: string;
+    tokenExceptions: string;
     unkeyed: string;
 }
 
@@ -32,7 +32,7 @@ export class NetworkCompiler {
     private readonly byPage = new RuleTableBuilder();
     private readonly byToken = new RuleTableBuilder();
     private readonly tokenUses = new Map<string, number>();
-    private readonly exceptionTokens = new Set<string>();
+    private readonly tokenExceptions: string[] = [];
     private readonly unkeyed: string[] = [];
     private readonly badfilters: string[] = [];
     private readonly blockingSwitches: string[] = [];
@@ -65,7 +65,7 @@ export class NetworkCompiler {
             byPage: yield* this.byPage.build(),
             byToken: yield* this.byToken.build(),
             tokens: Array.from(this.tokenUses.keys()).join('\n'),
-            exceptionTokens: Array.from(this.exceptionTokens).join('\n'),
+            tokenExceptions: this.tokenExceptions.join('\n'),
             unkeyed: this.unkeyed.join('\n'),
         };
     }
@@ -102,7 +102,7 @@ export class NetworkCompiler {
         this.byToken.add(text, key.token, key.position);
         this.tokenUses.set(key.token, (this.tokenUses.get(key.token) ?? 0) + 1);
         if (isException) {
-            this.exceptionTokens.add(key.token);
+            this.tokenExceptions.push(text);
         }
     }
 }

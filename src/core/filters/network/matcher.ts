@@ -1,24 +1,23 @@
 import { siteOf } from '../../address/url';
 import { hostAndParents, hostOfNormalised, namesOf } from '../hosts';
 import { type RequestType, TYPE_BITS } from '../requestTypes';
-import { rulesUnder, rulesUnderHost } from '../ruleTable';
+import { hashOf, rulesUnder, rulesUnderHost } from '../ruleTable';
 import { type ActiveList, linesOf } from '../snapshot';
 import {
     ASKED_BITS,
     BLOCK,
-    type Candidate,
+    Candidate,
     PARTY_SHIFT,
     type Probe,
     strongest,
     SWITCHED_OFF_SHIFT,
-    toCandidate,
     type Verdict,
 } from './candidate';
 import type { NetworkSections } from './compile';
 import { Exclusions } from './exclusions';
 import { type Effect, SAME_HOST, SAME_SITE, THIRD_PARTY } from './options';
 import type { NetworkRule } from './rule';
-import { BETWEEN_TOKENS } from './tokens';
+import { BETWEEN_TOKENS, surroundingsOf } from './tokens';
 
 interface Target {
     /** With a dot in front, so that one `endsWith` tells the party. */
@@ -31,21 +30,30 @@ interface Page extends Target {
     names: string[];
 }
 
+/** The rules, of those that no host leads to, that can bear on requests of one mask. */
+interface Fitting {
+    unkeyed: Candidate[];
+    tokenExceptions: Candidate[];
+}
+
 /** Rules look at this much of a URL, so that a page cannot hold up the app with a huge one. */
 const URL_LIMIT = 4096;
 const CACHE_LIMIT = 4096;
-/** Up to this many tokens are cheaper to search a URL for than the URL is to split. */
-const FEW_TOKENS = 24;
+/** Up to this many rules are cheaper to try than a URL is to split. */
+const FEW_RULES = 24;
 
 /** Finds the network rule that decides a request, across all lists at the cost of one. */
 export class NetworkMatcher {
     private readonly exclusions: Exclusions;
     private readonly hasSwitches: boolean;
     private readonly tokens: Set<string>;
-    private readonly exceptionTokens: string[];
+    private readonly tokenExceptions: Candidate[];
     private readonly unkeyed: Candidate[];
-    private readonly unkeyedByMask = new Map<number, Candidate[]>();
+    private readonly byMask = new Map<number, Fitting>();
+    private readonly byHost = new Map<string, Candidate[]>();
+    private readonly byPage = new Map<string, Candidate[]>();
     private readonly byToken = new Map<string, Candidate[]>();
+    private readonly surroundings = new Map<string, string[]>();
     private readonly targets = new Map<string, Target>();
     private readonly pages = new Map<string, Page>();
     private frameUrl = '';
@@ -60,7 +68,7 @@ export class NetworkMatcher {
         this.hasSwitches = lists.some(list => list.snapshot.blockingSwitches !== '');
         this.tokens = new Set(linesOf(lists.map(list => list.snapshot.tokens).join('\n')));
         this.tokens.delete('');
-        this.exceptionTokens = lists.flatMap(list => linesOf(list.snapshot.exceptionTokens));
+        this.tokenExceptions = this.collect(list => linesOf(list.tokenExceptions));
         this.unkeyed = this.collect(list => linesOf(list.unkeyed));
         this.page = this.pageOf('');
     }
@@ -98,18 +106,24 @@ export class NetworkMatcher {
         const mask = asked | (party << PARTY_SHIFT) | this.switchedOff;
         const probe: Probe = { url, lowerUrl, method, mask, pageNames: page.names, all };
 
-        let best = strongest(candidates, probe, null);
-        best = strongest(page.candidates, probe, best);
-        best = strongest(this.unkeyedByMask.get(mask) ?? this.addUnkeyed(mask), probe, best);
-        if (pathStart >= 0 && (best === null || best.rank !== BLOCK || this.mayBeExcepted(lowerUrl))) {
+        const { unkeyed, tokenExceptions } = this.byMask.get(mask) ?? this.addMask(mask);
+
+        let best = candidates.length > 0 ? strongest(candidates, probe, null) : null;
+        best = page.candidates.length > 0 ? strongest(page.candidates, probe, best) : best;
+        best = unkeyed.length > 0 ? strongest(unkeyed, probe, best) : best;
+        const isSettled =
+            best?.rank === BLOCK &&
+            tokenExceptions.length <= FEW_RULES &&
+            strongest(tokenExceptions, probe, best) === best;
+        if (pathStart >= 0 && !isSettled) {
             const tokens = lowerUrl.slice(pathStart + 1).split(BETWEEN_TOKENS);
-            for (let i = 0, known = this.tokens; i < tokens.length; i++) {
+            for (let i = 0, count = tokens.length, known = this.tokens; i < count; i++) {
                 if (known.has(tokens[i])) {
                     best = strongest(this.underToken(tokens[i]), probe, best);
                 }
             }
         }
-        return best === null ? null : best.verdict;
+        return best?.parsed?.verdict ?? null;
     }
 
     private enter(frameUrl: string): void {
@@ -122,30 +136,22 @@ export class NetworkMatcher {
         }
     }
 
-    private mayBeExcepted(lowerUrl: string): boolean {
-        const tokens = this.exceptionTokens;
-        let found = tokens.length > FEW_TOKENS;
-        for (let i = 0; !found && i < tokens.length; i++) {
-            found = lowerUrl.indexOf(tokens[i]) >= 0;
-        }
-        return found;
-    }
-
     private addTarget(origin: string): Target {
         const host = hostOfNormalised(origin);
-        const hosts = hostAndParents(host);
-        let candidates = this.collect(list => hosts.flatMap(name => rulesUnderHost(list.byHost, name)));
-        for (const token of origin.split(BETWEEN_TOKENS)) {
-            if (this.tokens.has(token)) {
-                candidates = candidates.concat(this.underToken(token));
+        let candidates = this.underHosts('byHost', hostAndParents(host));
+        const tokens = origin.split(BETWEEN_TOKENS);
+        for (let i = 0; i < tokens.length; i++) {
+            if (this.tokens.has(tokens[i])) {
+                candidates = candidates.concat(this.underTokenOf(`${origin}/`, tokens[i]));
             }
         }
         return remember(this.targets, origin, { dottedHost: `.${host}`, candidates });
     }
 
-    private addUnkeyed(mask: number): Candidate[] {
-        const fitting = this.unkeyed.filter(candidate => (candidate.mask & mask) === mask);
-        return remember(this.unkeyedByMask, mask, fitting);
+    private addMask(mask: number): Fitting {
+        const fits = (candidate: Candidate): boolean => candidate.fits(mask);
+        const fitting = { unkeyed: this.unkeyed.filter(fits), tokenExceptions: this.tokenExceptions.filter(fits) };
+        return remember(this.byMask, mask, fitting);
     }
 
     private pageOf(frameUrl: string): Page {
@@ -156,25 +162,55 @@ export class NetworkMatcher {
         }
         const site = siteOf(host);
         const names = namesOf(host, site);
-        const candidates = this.collect(list => names.flatMap(name => rulesUnderHost(list.byPage, name)));
+        const candidates = this.underHosts('byPage', names);
         return remember(this.pages, host, { dottedHost: `.${host}`, dottedSite: `.${site}`, names, candidates });
     }
 
+    /** A parent's rules come first: once one blocks a whole site, its other rules need no trying. */
+    private underHosts(table: 'byHost' | 'byPage', names: string[]): Candidate[] {
+        let all: Candidate[] = [];
+        for (let i = 0; i < names.length; i++) {
+            const found = this[table].get(names[i]) ?? this.lookUp(table, names[i]);
+            all = found.length > 0 ? found.concat(all) : all;
+        }
+        return all;
+    }
+
     private underToken(token: string): Candidate[] {
-        const find = (list: NetworkSections): string[] => rulesUnder(list.byToken, token);
-        return this.byToken.get(token) ?? remember(this.byToken, token, this.collect(find));
+        return this.byToken.get(token) ?? this.lookUp('byToken', token);
+    }
+
+    /** `/static/ad.js` need not be tried on each request to `static.example.org`. */
+    private underTokenOf(root: string, token: string): Candidate[] {
+        const candidates = this.underToken(token);
+        const surroundings =
+            this.surroundings.get(token) ??
+            remember(
+                this.surroundings,
+                token,
+                candidates.map(({ pattern }) => surroundingsOf(token, pattern)),
+            );
+        return candidates.filter((_, i) => root.includes(surroundings[i]));
+    }
+
+    private lookUp(table: 'byHost' | 'byPage' | 'byToken', key: string): Candidate[] {
+        const find = table === 'byToken' ? rulesUnder : rulesUnderHost;
+        const hash = hashOf(key);
+        return remember(
+            this[table],
+            key,
+            this.collect(list => find(list[table], key, hash)),
+        );
     }
 
     private collect(find: (list: NetworkSections) => string[]): Candidate[] {
         const candidates: Candidate[] = [];
-        this.lists.forEach(({ id, snapshot }) =>
-            find(snapshot).forEach(text => {
-                const rule = this.exclusions.inForce(text);
-                if (rule) {
-                    candidates.push(toCandidate(rule, id));
-                }
-            }),
-        );
+        for (let list = 0; list < this.lists.length; list++) {
+            const { id, snapshot } = this.lists[list];
+            for (let i = 0, texts = find(snapshot); i < texts.length; i++) {
+                candidates.push(new Candidate(texts[i], id, this.exclusions));
+            }
+        }
         return candidates;
     }
 }

@@ -2,10 +2,14 @@ import { boundedRegex } from '../regex/bounded';
 
 export type UrlTest = (url: string) => boolean;
 
+export const WILDCARD = /[*^|]/;
+
 const HOST_START = '^[a-z][a-z\\d+.-]*://(?:[^/?#]*@)?(?![^/?#]*@)(?:[^/?#]*?\\.)??';
 const SEPARATOR = '(?:[^\\w.%-]|$)';
 const BARE_HOST = /^\|\|[\w.-]*\w$/;
 
+const AFTER_HOST = /^\|\|[\w.-]*([^\w.-]...*)/;
+const ONE_PIECE = /^[*^|]{0,3}([^*^|]*)[*^|]{0,3}$/;
 const HOST_ONLY = /^\|\|\w[\w.-]*\w\^?$/;
 const WHOLE_HOST = /^\|\|((?:[\w-][\w.-]*)?\w)(?:[\^/:]|$)/;
 /** With none of these, a regex that matches the start of a URL matches the URL. */
@@ -39,7 +43,15 @@ export function isRegexPattern(pattern: string): boolean {
 
 /** A piece of text that every matching URL contains. Looking for it is far cheaper than running the pattern. */
 export function literalOf(pattern: string): string {
-    const pieces = isRegexPattern(pattern) ? regexLiterals(pattern.slice(1, -1)) : pattern.split(/[*^|]/);
+    if (isRegexPattern(pattern)) {
+        return longestOf(regexLiterals(pattern.slice(1, -1)));
+    }
+    // The host is how most rules were found, so it would rule nothing out.
+    const rest = pattern[0] === '|' ? (AFTER_HOST.exec(pattern)?.[1] ?? pattern) : pattern;
+    return ONE_PIECE.exec(rest)?.[1] ?? longestOf(rest.split(WILDCARD));
+}
+
+function longestOf(pieces: string[]): string {
     return pieces.reduce((longest, piece) => (piece.length > longest.length ? piece : longest), '');
 }
 
@@ -50,8 +62,12 @@ export function compilePattern(pattern: string, matchCase: boolean): UrlTest | n
         const end = LOOKS_AHEAD.test(pattern) ? undefined : regex?.reach;
         return regex && (url => regex.exec(url.slice(0, end)) !== null);
     }
+    const text = matchCase ? pattern : pattern.toLowerCase();
+    if (!WILDCARD.test(text)) {
+        return url => url.includes(text);
+    }
     // The parts between wildcards are found one after another. One regex with `.*` would backtrack without bound.
-    const parts = partsOf(matchCase ? pattern : pattern.toLowerCase()).map(source => new RegExp(source, 'g'));
+    const parts = partsOf(text).map(source => new RegExp(source, 'g'));
     return url => {
         let position = 0;
         for (let i = 0; i < parts.length; i++) {

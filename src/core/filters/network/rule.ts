@@ -20,12 +20,16 @@ const EFFECT_PARSERS = { redirect: parseRedirect, removeparam: parseParameterTes
 /** Takes a rule apart. `problemOf` has the dearer checks, which a rule from a compiled list has already passed. */
 export function parseNetworkRule(text: string, readOptions: typeof parseOptions = parseOptions): NetworkRule | Problem {
     const isException = text[0] === '@' && text[1] === '@';
-    const body = isException ? text.slice(2) : text;
+    const pattern = patternOf(text);
+    const dollar = pattern.length + (isException ? 2 : 0);
+    const options = dollar === text.length ? NO_OPTIONS : readOptions(text.slice(dollar + 1));
+    return typeof options === 'string' ? options : { text, isException, pattern, options };
+}
+
+export function patternOf(text: string): string {
+    const body = text[0] === '@' && text[1] === '@' ? text.slice(2) : text;
     const dollar = optionsStart(body);
-    const options = dollar < 0 ? NO_OPTIONS : readOptions(body.slice(dollar + 1));
-    return typeof options === 'string'
-        ? options
-        : { text, isException, pattern: dollar < 0 ? body : body.slice(0, dollar), options };
+    return dollar < 0 ? body : body.slice(0, dollar);
 }
 
 /** A `parseOptions` that reads each spelling once: a few of them stand in most rules. */

@@ -42,7 +42,7 @@ const NAMES: Record<Redirect['substitute'], string> = {
     css: 'noop.css noopcss blank-css',
     gif: '1x1.gif 1x1-transparent.gif 1x1-transparent-gif',
     html: 'noop.html noopframe blank-html',
-    js: 'noop noopjs blank-js',
+    js: 'noop noopjs blank-js hd-main nobab2',
     json: 'noop.json noopjson',
     mp3: 'noop-0.1s.mp3 noop-0.5s.mp3 noopmp3-0.1s blank-mp3',
     mp4: 'mp4 noop-1s.mp4 noopmp4-1s blank-mp4',
@@ -65,7 +65,9 @@ const NAMES: Record<Redirect['substitute'], string> = {
     fingerprint: 'fingerprint2 fingerprint3 fingerprintjs2 fingerprintjs3',
     publisherTag: 'googletagservices_gpt googletagservices.com/gpt googletagservices-gpt',
     videoAds: 'google-ima google-ima3',
-    widgets: 'chartbeat outbrain-widget scorecardresearch_beacon scorecardresearch.com/beacon scorecardresearch-beacon',
+    widgets:
+        'adthrive_abd chartbeat nitropay_ads optimizely outbrain-widget popads popads.net sensors-analytics ' +
+        'scorecardresearch_beacon scorecardresearch.com/beacon scorecardresearch-beacon',
 };
 const BY_NAME = new Map(
     Object.entries(NAMES).flatMap(([substitute, names]) =>

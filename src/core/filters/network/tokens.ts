@@ -1,4 +1,4 @@
-import { isRegexPattern, regexLiterals } from './pattern';
+import { isRegexPattern, regexLiterals, WILDCARD } from './pattern';
 import type { NetworkRule } from './rule';
 
 interface Key {
@@ -16,6 +16,18 @@ const COMMON = new Set(
         'assets content media cdn api wp uploads files v1 v2 id'
     ).split(' '),
 );
+
+/**
+ * The text that a pattern has around a token, as far as the slashes on both sides: `/cdn.ads.org/` for `ads` in
+ * `://cdn.ads.org/a.js`. Empty where that cannot be told.
+ */
+export function surroundingsOf(token: string, pattern: string): string {
+    const lower = pattern.toLowerCase();
+    const at = lower.indexOf(token);
+    const end = lower.indexOf('/', at) + 1 || lower.length;
+    const text = lower.slice(Math.max(0, lower.lastIndexOf('/', at)), end);
+    return at < 0 || at !== lower.lastIndexOf(token) || isRegexPattern(pattern) || WILDCARD.test(text) ? '' : text;
+}
 
 /** The token to file a rule under, and where it stands in the rule. */
 export function keyOf({ text, pattern, isException, options }: NetworkRule, uses: Map<string, number>): Key | null {
