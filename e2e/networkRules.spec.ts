@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { WebSocketServer } from 'ws';
 import { arrivals, expect, serve, test } from './support/test';
 
-async function useRules(phone, sites, ...rules) {
+async function subscribeTo(phone, sites, ...rules) {
     await phone.subscribe(`${serve(sites, 'rules', { '/list.txt': rules.join('\n') })}/list.txt`);
 }
 
@@ -10,7 +10,7 @@ test('a blocked page says why and can be opened all the same, and addresses lose
     phone,
     sites,
 }) => {
-    await useRules(phone, sites, '0.0.0.0 scam.localhost', '$removeparam=utm_source', '$removeparam=needed');
+    await subscribeTo(phone, sites, '0.0.0.0 scam.localhost', '$removeparam=utm_source', '$removeparam=needed');
     serve(sites, 'scam', {
         '/': '<script src="/own.js"></script><script src="//ads.localhost/sticky.js"></script>',
         '/own.js': 'ran = true',
@@ -45,7 +45,7 @@ test('a blocked page says why and can be opened all the same, and addresses lose
 test('a redirect rule answers with a neutral file, and nothing reaches the advertiser', async ({ phone, sites }) => {
     const names =
         'noopjs noop.json noopframe 1x1.gif 3x2.png 32x32.png noopmp3-0.1s noopmp4-1s google-ima.js googletagservices_gpt.js google-analytics_analytics.js amazon_apstag.js nofab.js fingerprint2.js prebid-ads.js googlesyndication_adsbygoogle.js chartbeat.js';
-    await useRules(phone, sites, ...names.split(' ').map(name => `||ads.localhost/${name}|$redirect-rule=${name}`));
+    await subscribeTo(phone, sites, ...names.split(' ').map(name => `||ads.localhost/${name}|$redirect-rule=${name}`));
     serve(sites, 'site', { '/': '<body>' });
     await phone.visit('site.localhost');
     const results = await phone.page.evaluate(`(async () => {
@@ -116,7 +116,7 @@ test('a blocked WebSocket never connects, and any other works as ever', async ({
             socket.addEventListener('message', ({ data, target }) => heard.push(data.byteLength, target.protocol));
             socket.onclose = ({ code, reason }) => done([...heard, code, reason, socket.readyState === WebSocket.CLOSED]);
         })`);
-    await useRules(phone, sites, '/spy$websocket');
+    await subscribeTo(phone, sites, '/spy$websocket');
     await phone.visit(serve(sites, 'site', { '/': 'Chat' }));
     expect(await talk('/spy')).toEqual(['error', 1006, '', true]);
     expect(await talk('/room')).toEqual([3, 'chat', 4000, 'bye', true]);
@@ -132,7 +132,7 @@ test('pop-ups and pop-unders that rules name are stopped, and a link that the us
     phone,
     sites,
 }) => {
-    await useRules(phone, sites, '$popup,3p,domain=site.localhost', '*$popunder,3p,domain=site.localhost');
+    await subscribeTo(phone, sites, '$popup,3p,domain=site.localhost', '*$popunder,3p,domain=site.localhost');
     serve(sites, 'casino', { '/': 'Win' });
     serve(sites, 'friend', { '/': 'Friend' });
     sites.add('hop', site => site.get('/', c => c.redirect('http://casino.localhost/')));

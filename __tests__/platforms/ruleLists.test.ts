@@ -44,7 +44,7 @@ beforeAll(async () => {
 afterEach(() => expect(webKit.errors.splice(0)).toEqual([]));
 afterAll(() => webKit.close());
 
-async function useLists(...texts) {
+async function putInForce(...texts) {
     active.set(texts.map((text, i) => ({ id: `${i}`, snapshot: compile(text, { platform: 'webkit' }).snapshot })));
     await blocker.settled();
 }
@@ -80,15 +80,15 @@ test.each([
     ['||other.localhost^\n||other.localhost^$badfilter', ''],
     ['||site.localhost/$frame,xhr', 'xhr'],
 ])('in WebKit %j, a list each, stops "%s"', async (rules, stopped) => {
-    await useLists(...rules.split('\n'));
+    await putInForce(...rules.split('\n'));
     expect(await missing()).toBe(stopped);
 });
 
 test('a new rule compiles one part anew, a trial leaves rules out, and nothing stale is kept', async () => {
     const list = Array.from({ length: 100 }, (_, i) => `||ads${i}.example^`).join('\n');
-    await useLists(list);
+    await putInForce(list);
     const before = await commands.storedRuleLists();
-    await useLists(list, '||other.localhost/frame\n||other.localhost/fetch');
+    await putInForce(list, '||other.localhost/frame\n||other.localhost/fetch');
     const after = (await commands.storedRuleLists()).sort();
     expect(after).toHaveLength(before.length);
     expect(after.filter(id => !before.includes(id))).toHaveLength(1);
@@ -101,7 +101,7 @@ test('a new rule compiles one part anew, a trial leaves rules out, and nothing s
 });
 
 test('WebKit takes whatever is made of garbled rules', async () => {
-    await useLists(fc.sample(ruleLike, { seed: 4, numRuns: 600 }).join('\n'));
+    await putInForce(fc.sample(ruleLike, { seed: 4, numRuns: 600 }).join('\n'));
     expect((await commands.storedRuleLists()).length).toBeGreaterThan(0);
 });
 
@@ -109,13 +109,13 @@ test('WebKit takes whatever is made of garbled rules', async () => {
     'the public lists block, hide and count, and yield to an exception and to the site’s switch',
     async () => {
         const lists = PUBLIC_LISTS.map(readPublicList);
-        await useLists(...lists, '||other.localhost^\n##.promo');
+        await putInForce(...lists, '||other.localhost^\n##.promo');
         expect(await missing()).toBe('ads728x90.png fetch frame image42.png pvcounter.js script.js style.css');
         expect(await shown()).toBe(1);
         // Those seven, and the socket.
         await eventually(() => expect(count()).toBe(8));
 
-        await useLists(...lists, '@@/pvcounter.js$domain=site.localhost');
+        await putInForce(...lists, '@@/pvcounter.js$domain=site.localhost');
         expect(await missing()).toBe('ads728x90.png');
 
         await webKit.sites.change(SITE, false, { adblock: false });

@@ -7,7 +7,7 @@ import { ruleLike } from './ruleLike';
 
 // A hang shows as the test running out of time.
 
-function useEveryWay(text) {
+function tryEveryWay(text) {
     const engine = engineOf(text);
     for (const url of ['https://ads.example.org/ads?a=1&u=http://a.org', `https://a.org/${'a'.repeat(4000)}!`]) {
         engine.match(url, 'https://a.org/', 'script');
@@ -21,7 +21,7 @@ test('garbled lines neither throw nor hang, and cost the rule after them nothing
     const line = fc.oneof(ruleLike, ruleLike, ruleLike, fc.string(), fc.string({ unit: 'binary' }));
     fc.assert(
         fc.property(fc.array(line), lines => {
-            useEveryWay(lines.join('\n'));
+            tryEveryWay(lines.join('\n'));
             expect(compile([...lines, '||last.example^'].join('\n')).snapshot.byHost.text).toContain('||last.example^');
         }),
         { seed: 4, numRuns: 1000 },
@@ -44,7 +44,7 @@ test.each([...'a.*^|/$,#~!(é1: ', 'a.', '\\,', '/|'])(
             '$redirect=',
             '$method=',
         ]) {
-            useEveryWay(`${start}${piece.repeat(40_000)}é/`);
+            tryEveryWay(`${start}${piece.repeat(40_000)}é/`);
         }
     },
 );

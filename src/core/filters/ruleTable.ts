@@ -20,8 +20,6 @@ const TAG_BITS = 6;
 const TAG_MASK = (1 << TAG_BITS) - 1;
 const ENTRIES_PER_BUCKET = 3;
 const ENTRIES_PER_STEP = 8192;
-const CONTINUES_TOKEN = /[a-z\d]/;
-const CONTINUES_HOST = /[\w.-]/;
 
 export function hashOf(key: string): number {
     let hash = 0;
@@ -32,7 +30,12 @@ export function hashOf(key: string): number {
 }
 
 /** The rules filed under `key`. `continuesKey` matches a character that would make it part of a longer key. */
-function lookUp({ text, index }: RuleTable, key: string, hash: number, continuesKey: RegExp): string[] {
+export function rulesUnder(
+    { text, index }: RuleTable,
+    key: string,
+    continuesKey: RegExp,
+    hash: number = hashOf(key),
+): string[] {
     const bucket = 1 + ((hash >>> TAG_BITS) % index[0]);
     const rules: string[] = [];
     for (let at = index[bucket], end = index[bucket + 1]; at < end; at++) {
@@ -46,14 +49,6 @@ function lookUp({ text, index }: RuleTable, key: string, hash: number, continues
         }
     }
     return rules;
-}
-
-export function rulesUnder(table: RuleTable, token: string, hash: number = hashOf(token)): string[] {
-    return lookUp(table, token, hash, CONTINUES_TOKEN);
-}
-
-export function rulesUnderHost(table: RuleTable, host: string, hash: number = hashOf(host)): string[] {
-    return lookUp(table, host, hash, CONTINUES_HOST);
 }
 
 /** Collects the rules of one table. */

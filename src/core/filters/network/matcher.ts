@@ -1,7 +1,7 @@
 import { siteOf } from '../../address/url';
 import { hostAndParents, hostOfNormalised, namesOf } from '../hosts';
 import { type RequestType, TYPE_BITS } from '../requestTypes';
-import { hashOf, rulesUnder, rulesUnderHost } from '../ruleTable';
+import { hashOf, rulesUnder } from '../ruleTable';
 import { type ActiveList, linesOf } from '../snapshot';
 import {
     ASKED_BITS,
@@ -41,6 +41,8 @@ const URL_LIMIT = 4096;
 const CACHE_LIMIT = 4096;
 /** Up to this many rules are cheaper to try than a URL is to split. */
 const FEW_RULES = 24;
+const CONTINUES_TOKEN = /[a-z\d]/;
+const CONTINUES_HOST = /[\w.-]/;
 
 /** Finds the network rule that decides a request, across all lists at the cost of one. */
 export class NetworkMatcher {
@@ -194,12 +196,12 @@ export class NetworkMatcher {
     }
 
     private lookUp(table: 'byHost' | 'byPage' | 'byToken', key: string): Candidate[] {
-        const find = table === 'byToken' ? rulesUnder : rulesUnderHost;
+        const continuesKey = table === 'byToken' ? CONTINUES_TOKEN : CONTINUES_HOST;
         const hash = hashOf(key);
         return remember(
             this[table],
             key,
-            this.collect(list => find(list[table], key, hash)),
+            this.collect(list => rulesUnder(list[table], key, continuesKey, hash)),
         );
     }
 
