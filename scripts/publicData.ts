@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import type { RequestType } from '../src/core/filters/requestTypes';
@@ -38,4 +38,8 @@ export function readPublicList(name: string): string {
 export function readRecordedRequests(): RecordedRequest[] {
     const lines = readPacked('requests.jsonl.gz').trim().split('\n');
     return lines.map(line => JSON.parse(line));
+}
+
+export function readArticlePages(): string[] {
+    return readdirSync(join(PUBLIC_DATA ?? '', 'articles/html')).map(file => readPacked(`articles/html/${file}`));
 }
