@@ -20,12 +20,10 @@ function keysOf({ hiding, scriptlets }) {
 
 function hides(rules, selector) {
     const engine = engineOf(rules);
-    const { selectors, usesNames, exceptNames } = rulesFor(engine, PAGE).hiding;
-    const byName =
-        usesNames &&
-        !exceptNames.includes(selector) &&
-        engine.cosmetic.nameTables().some(table => hasName(table, selector));
-    return byName || selectors.includes(selector);
+    const { selectors, usesGeneric, exceptions } = rulesFor(engine, PAGE).hiding;
+    const generic = engine.cosmetic.genericHiding();
+    const isGeneric = generic.selectors.includes(selector) || generic.tables.some(table => hasName(table, selector));
+    return (isGeneric && usesGeneric && !exceptions.includes(selector)) || selectors.includes(selector);
 }
 
 test.each([
@@ -33,6 +31,8 @@ test.each([
     ['site.example##S', true],
     ['other.example,site.*##S', true],
     ['other.example##S', false],
+    ['/^w{2,3}\\.site/##S', true],
+    ['/^other/##S', false],
     ['~site.example##S', false],
     ['~other.example##S', true],
     ['site.example,~www.site.example##S', false],
@@ -75,6 +75,7 @@ test.each([
     ['example.org##^script', 'unsupported'],
     ['example.org$$script[x]', 'unsupported'],
     ['example.org#%#alert(1)', 'unsupported'],
+    ['[$path=/a]example.org##p, b', 'unsupported'],
     ['[$app=x]example.org##p', 'unsupported'],
     ['##+js(nowebrtc)', 'domain'],
     ['example.org##+js()', 'scriptlet'],
@@ -166,7 +167,7 @@ test.each([
 });
 
 test('a rule for site>> reaches the frames within that site, but none that has no origin', () => {
-    const engine = engineOf('site.*>>,~spared.example##a > b\nsite.example##.own');
+    const engine = engineOf('site.*>>,~spared.example##a > b\nsite.example##.own\n/site/##.own');
     const keysIn = (frame, top) => keysOf(rulesFor(engine, frame, top));
     expect(keysIn('https://player.example/', PAGE)).toEqual(['a > b']);
     expect(keysIn('https://player.example/', 'https://other.example/')).toEqual([]);

@@ -118,7 +118,7 @@ test.each([
             skipped,
             engine.match('https://a.example/', PAGE, 'font'),
             rulesFor(engine, PAGE).hiding,
-            engine.cosmetic.nameTables(),
+            engine.cosmetic.genericHiding(),
         ];
     };
     expect(resultsOf(resave(clean))).toEqual(resultsOf(clean));

@@ -1,5 +1,5 @@
-import { hasName, type NameTable } from '../../core/filters/cosmetic/nameTable';
-import type { Hiding, RunProcedures, Tally } from '../../core/filters/cosmetic/protocol';
+import { hasName } from '../../core/filters/cosmetic/nameTable';
+import type { GenericHiding, Hiding, RunProcedures, Tally } from '../../core/filters/cosmetic/protocol';
 import { HidingSheet } from './hidingSheet';
 import { surveyNames } from './survey';
 
@@ -16,14 +16,16 @@ function countOf(selector: string): number {
     }
 }
 
-export function applyHiding(hiding: Hiding, tables: NameTable[], runProcedures?: RunProcedures): AppliedHiding {
-    const { selectors, styles, procedures, usesNames, exceptNames } = hiding;
+export function applyHiding(hiding: Hiding, generic?: GenericHiding, runProcedures?: RunProcedures): AppliedHiding {
+    const { styles, procedures, usesGeneric } = hiding;
+    const exceptions = new Set(hiding.exceptions);
+    const { tables = [], selectors: everywhere = [] } = (usesGeneric && generic) || {};
+    const selectors = everywhere.filter(selector => !exceptions.has(selector)).concat(hiding.selectors);
     // Two sheets, since a change to one has the web view index all of its rules again.
     const fixed = new HidingSheet();
     const growing = new HidingSheet();
     const foundNames: string[] = [];
-    const isListed = (name: string): boolean =>
-        usesNames && tables.some(table => hasName(table, name)) && !exceptNames.includes(name);
+    const isListed = (name: string): boolean => tables.some(table => hasName(table, name)) && !exceptions.has(name);
 
     fixed.hide(selectors);
     styles.forEach(({ selector, style }) => fixed.style(selector, style));

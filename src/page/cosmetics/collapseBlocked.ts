@@ -1,5 +1,5 @@
 import type { Frame } from '../frame';
-import { watchElements } from '../watchElements';
+import { watchFrames } from '../watchFrames';
 
 type Loader = HTMLIFrameElement | HTMLImageElement;
 
@@ -13,6 +13,7 @@ function loadOf(element: Loader): [url: string, type: string] {
 
 /** Takes away the empty box that a blocked frame or image leaves. One that is merely broken keeps its place. */
 export function collapseBlocked({ bridge }: Frame): void {
+    const later = setTimeout.bind(window);
     const unjudged: Loader[] = [];
     const displayBefore = new WeakMap<EventTarget, string>();
 
@@ -32,6 +33,9 @@ export function collapseBlocked({ bridge }: Frame): void {
             if (blocked[i] && loadOf(element)[0] === loads[i][0]) {
                 displayBefore.set(element, element.style.display);
                 element.style.setProperty('display', 'none', 'important');
+                if (element instanceof HTMLImageElement) {
+                    element.addEventListener('load', () => restore(element), { once: true });
+                }
             }
         });
     }
@@ -42,18 +46,12 @@ export function collapseBlocked({ bridge }: Frame): void {
         }
     }
 
-    function onImage({ type, target }: Event): void {
-        if (!(target instanceof HTMLImageElement)) {
-            return;
-        }
-        if (type === 'load') {
-            restore(target);
-        } else if (unjudged.push(target) === 1) {
-            setTimeout(judgeAll);
+    function enqueue(element: Loader): void {
+        if (unjudged.push(element) === 1) {
+            later(judgeAll);
         }
     }
 
-    watchElements('iframe[src]', ['src'], frame => unjudged.push(frame as Loader), judgeAll);
-    document.addEventListener('error', onImage, true);
-    document.addEventListener('load', onImage, true);
+    watchFrames(enqueue);
+    document.addEventListener('error', ({ target }) => target instanceof HTMLImageElement && enqueue(target), true);
 }

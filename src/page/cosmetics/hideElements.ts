@@ -11,17 +11,17 @@ export function hideElements({ bridge, onHandoff, onStart }: Frame): void {
 
     function apply(): void {
         applied?.undo();
-        applied = data.hiding ? applyHiding(data.hiding.value, data.names?.value ?? [], runProcedures) : undefined;
+        applied = data.hiding ? applyHiding(data.hiding.value, data.generic?.value, runProcedures) : undefined;
     }
 
     /** Says what this frame has, and applies whatever it has missed. */
     async function sync(): Promise<void> {
         const { lateScript, ...update } = await bridge.call<CosmeticUpdate>('cosmetics.sync', {
             hiding: data.hiding?.version ?? null,
-            names: data.names?.version ?? null,
+            generic: data.generic?.version ?? null,
             scriptlets: data.scriptlets ?? [],
         });
-        if ('hiding' in update || 'names' in update) {
+        if ('hiding' in update || 'generic' in update) {
             Object.assign(data, update);
             apply();
         }

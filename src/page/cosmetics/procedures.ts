@@ -5,8 +5,9 @@ import { compileChains, matcherOf } from './steps';
 /** Deals with the elements that a rule selects now. Returns how many it has to its name. */
 type Act = (elements: Set<Element>) => number;
 
-/** After a pass, the page is left alone for this many times as long as the pass took. */
+/** Each millisecond of work earns the page ten of rest, which can have been taken up to this long before. */
 const REST_FACTOR = 10;
+const CREDIT_MS = 3000;
 
 /** Styles by a marker attribute, which leaves the element's own style as it is, and can be taken back. */
 function marking(style: string, addStyle: (selector: string, style: string) => void): Act {
@@ -52,7 +53,7 @@ export const runProcedures: RunProcedures = (procedures, addStyle) => {
     const observer = new MutationObserver(schedule);
     const stopping = new AbortController();
     let isScheduled = false;
-    let restUntil = 0;
+    let restUntil = -Infinity;
 
     function pass(): void {
         const began = performance.now();
@@ -67,7 +68,7 @@ export const runProcedures: RunProcedures = (procedures, addStyle) => {
         }
         observer.takeRecords();
         isScheduled = false;
-        restUntil = began + (performance.now() - began) * REST_FACTOR;
+        restUntil = Math.max(restUntil, began - CREDIT_MS) + (performance.now() - began) * REST_FACTOR;
     }
 
     function passWhenRested(): void {

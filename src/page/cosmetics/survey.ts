@@ -1,12 +1,15 @@
 import { watchElements } from '../watchElements';
 
+// Looking it up on each of a page's many kinds of element costs more than the call.
+const { getAttribute } = Element.prototype;
+
 /**
- * Reports each `.class` and `#id` of the document once, as it appears. Observers run before the next paint, so what
- * is hidden in answer is never seen. Returns how to stop.
+ * Reports each `.class` and `#id` of the document once, as it appears. That is before the next paint, so what is
+ * hidden in answer is never seen. Returns how to stop.
  */
 export function surveyNames(report: (names: string[]) => void): () => void {
     const seen = new Set<string>();
-    const seenClassLists = new Set<string | null>();
+    const seenClassLists = new Set<string>();
     let fresh: string[] = [];
 
     function note(name: string): void {
@@ -17,14 +20,14 @@ export function surveyNames(report: (names: string[]) => void): () => void {
     }
 
     function read(element: Element): void {
-        const id = element.getAttribute('id');
-        const classes = element.getAttribute('class');
+        const id = getAttribute.call(element, 'id');
+        const classes = getAttribute.call(element, 'class');
         if (id) {
             note(`#${id}`);
         }
-        if (!seenClassLists.has(classes)) {
+        if (classes && !seenClassLists.has(classes)) {
             seenClassLists.add(classes);
-            element.classList.forEach(name => note(`.${name}`));
+            classes.match(/\S+/g)?.forEach(name => note(`.${name}`));
         }
     }
 

@@ -63,7 +63,7 @@ export function handOverFiles({ bridge }: Frame): void {
     overhear(URL, 'revokeObjectURL', (_, url: string) => setTimeout(() => blobs.delete(url), KEPT_AFTER_REVOKING_MS));
     addEventListener('click', event => event.composedPath().forEach(target => noteClick(target, event)), true);
     // The click of a link that is in no document reaches no listener.
-    overhear(HTMLAnchorElement.prototype, 'click', (link: Node) => link.isConnected || noteClick(link));
+    overhear(HTMLElement.prototype, 'click', (link: Node) => link.isConnected || noteClick(link));
     overhear(
         HTMLAnchorElement.prototype,
         'dispatchEvent',

@@ -1,7 +1,7 @@
 import type { RequestType } from '../../core/filters/requestTypes';
 import { LOADS_PER_CALL, type SeenLoad } from '../../core/filters/seenLoad';
 import type { Bridge } from '../bridge';
-import { watchElements } from '../watchElements';
+import { watchFrames } from '../watchFrames';
 
 /** By an element's name, or by the word that resource timing has for what began a load. */
 const TYPES: Record<string, RequestType | undefined> = {
@@ -45,12 +45,7 @@ export function reportLoads(bridge: Bridge): void {
     }
 
     addEventListener('error', noteFailedElement, true);
-    watchElements(
-        'iframe[src]',
-        ['src'],
-        frame => note((frame as HTMLIFrameElement).src, 'subdocument'),
-        () => {},
-    );
+    watchFrames(frame => note(frame.src, 'subdocument'));
     new PerformanceObserver(entries => {
         for (const { name, initiatorType } of entries.getEntries() as PerformanceResourceTiming[]) {
             note(name, TYPES[initiatorType], true);

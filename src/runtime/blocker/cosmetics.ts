@@ -20,7 +20,7 @@ type Frame = Pick<Sender, 'page' | 'visit' | 'origin'>;
 
 const Held = v.object({
     hiding: v.nullable(v.string()),
-    names: v.nullable(v.string()),
+    generic: v.nullable(v.string()),
     scriptlets: v.pipe(v.array(v.string()), v.maxLength(1000)),
 });
 const Loads = v.pipe(v.array(v.tuple([v.string(), v.picklist(['subdocument', 'image'])])), v.maxLength(100));
@@ -44,7 +44,7 @@ function updateFor(rules: FrameRules, version: string): CosmeticUpdate {
 export class Cosmetics {
     private readonly fired: FiredRules;
     private readonly serials = new WeakMap<object, string>();
-    private readonly namesScripts = new WeakMap<object, string>();
+    private readonly genericScripts = new WeakMap<object, string>();
     private readonly lateAnswers = new WeakMap<object, { since: number; count: number }>();
     private lastSerial = 0;
 
@@ -79,16 +79,16 @@ export class Cosmetics {
             return [PROCEDURES];
         }
         const frames = Array.from(visit.frameOrigins, origin => this.frameScript({ page, visit, origin }));
-        return [PROCEDURES, this.namesScript(this.blocker.engineFor(page)), ...frames];
+        return [PROCEDURES, this.genericScript(this.blocker.engineFor(page)), ...frames];
     }
 
-    private namesScript(engine: FilterEngine): WantedScript {
+    private genericScript(engine: FilterEngine): WantedScript {
         const source = (): string => {
-            const script = this.namesScripts.get(engine.lists) ?? handoffScript('cosmetics', this.names(engine));
-            this.namesScripts.set(engine.lists, script);
+            const script = this.genericScripts.get(engine.lists) ?? handoffScript('cosmetics', this.generic(engine));
+            this.genericScripts.set(engine.lists, script);
             return script;
         };
-        return { id: `names ${this.serialOf(engine.lists)}`, origins: ['*'], world: 'page', source };
+        return { id: `generic ${this.serialOf(engine.lists)}`, origins: ['*'], world: 'page', source };
     }
 
     private frameScript(frame: Frame): WantedScript {
@@ -108,12 +108,12 @@ export class Cosmetics {
             return { hiding: null };
         }
         const engine = this.blocker.engineFor(sender.page);
-        const hasNames = held.names === this.serialOf(engine.lists);
+        const hasGeneric = held.generic === this.serialOf(engine.lists);
         const hasRules = held.hiding === this.versionFor(sender);
-        if ((hasNames && hasRules) || !this.mayAnswerLate(sender)) {
+        if ((hasGeneric && hasRules) || !this.mayAnswerLate(sender)) {
             return {};
         }
-        return { ...(!hasNames && this.names(engine)), ...(!hasRules && this.lateRules(sender, held.scriptlets)) };
+        return { ...(!hasGeneric && this.generic(engine)), ...(!hasRules && this.lateRules(sender, held.scriptlets)) };
     }
 
     private lateRules(sender: Sender, alreadyRun: string[]): CosmeticUpdate {
@@ -144,8 +144,8 @@ export class Cosmetics {
         return this.blocker.isOnFor(visit.origin, page.incognito);
     }
 
-    private names(engine: FilterEngine): CosmeticUpdate {
-        return { names: { version: this.serialOf(engine.lists), value: engine.cosmetic.nameTables() } };
+    private generic(engine: FilterEngine): CosmeticUpdate {
+        return { generic: { version: this.serialOf(engine.lists), value: engine.cosmetic.genericHiding() } };
     }
 
     private rulesFor(frame: Frame): FrameRules {

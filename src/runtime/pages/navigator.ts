@@ -1,5 +1,5 @@
 import { createNanoEvents } from 'nanoevents';
-import { BLANK_URL, isWebUrl, withoutHash } from '../../core/address/url';
+import { BLANK_URL, isWebUrl, originOf, withoutHash } from '../../core/address/url';
 import type { Verdict } from '../../core/filters/network/candidate';
 import type { Tab } from '../../core/tabs/tab';
 import type { LoadError, NavigationRequest, RequestAnswer, ResourceRequest } from '../../services/webViewClient';
@@ -123,6 +123,11 @@ export class Navigator {
         const page = this.pages.get(tabId);
         if (page && !isMainFrame && !FRAME_SCHEMES.test(details.url)) {
             this.events.emit('unshowable', { page, ...details, byApp: false });
+        }
+        if (page && !isMainFrame && isWebUrl(details.url) && this.port.capabilities.blocking === 'ruleLists') {
+            // With no request hook, this is the only chance to have a frame's scripts in place before it starts.
+            this.setup.expectFrame(page, page.current, originOf(details.url));
+            return this.setup.apply(page).then(() => ({ allow: true }));
         }
         if (!isMainFrame) {
             return { allow: FRAME_SCHEMES.test(details.url) };

@@ -1,4 +1,5 @@
 import type { Work } from '../../work';
+import { isKeyed } from '../hosts';
 import { type RuleTable, RuleTableBuilder } from '../ruleTable';
 import { bucketOf, NAME_BUCKETS } from './nameTable';
 import type { CosmeticRule } from './rule';
@@ -29,8 +30,7 @@ export class CosmeticCompiler {
     add({ scope, isException, text, effect }: CosmeticRule): void {
         const { only, except } = scope;
         const hosts = (except.length > 0 ? only.concat(except.map(name => `~${name}`)) : only).join(',');
-        // A host that is given as a /regex/ cannot be looked up.
-        if (only.length > 0 && !hosts.includes('/')) {
+        if (isKeyed(scope)) {
             this.bySite.addUnderHosts(hosts + text, only, 0);
         } else if (hosts === '' && !isException && effect.kind === 'hide') {
             this.selectors.push(effect.selector);

@@ -17,8 +17,8 @@ export type Effect =
 const HIDE: Action = { type: 'hide', argument: '' };
 const MEDIA_BLOCK = /^@media([^{}]+)\{([^{}]+)\{([^{}]+)\}\s*\}$/;
 const REMOVAL = /^\s*remove\s*:\s*true[\s;]*$/;
-/** Several times the longest selector of the public lists. */
-const SELECTOR_LIMIT = 20_000;
+/** Well above the longest selector or scriptlet of the public lists. */
+const BODY_LIMIT = 20_000;
 
 /** `marker` is the rule's `##`, `#?#`, `#$#` or the like, and `body` all that follows it. */
 export function parseEffect(marker: string, body: string, trusted: boolean): Effect | Problem {
@@ -30,13 +30,13 @@ export function parseEffect(marker: string, body: string, trusted: boolean): Eff
     if (body[0] === '^') {
         return 'unsupported';
     }
+    if (body.length > BODY_LIMIT) {
+        return 'tooLong';
+    }
     const brace = body.endsWith('}') ? body.lastIndexOf('{') : -1;
     if (isScript || body.startsWith('+js(') || (isStyling && brace < 0 && !marker.includes('?'))) {
         const calls = parseScriptlets(body, isScript ? 'adGuard' : isStyling ? 'adblockPlus' : 'uBlock', trusted);
         return typeof calls === 'string' ? calls : { kind: 'scriptlets', calls };
-    }
-    if (body.length > SELECTOR_LIMIT) {
-        return 'tooLong';
     }
     const media = isStyling && MEDIA_BLOCK.exec(body);
     if (media) {

@@ -3,8 +3,8 @@ import { rulesUnder } from '../ruleTable';
 import type { ScriptletCall } from '../scriptlets/parse';
 import { type ActiveList, linesOf } from '../snapshot';
 import { type Effect, keyOf } from './effect';
-import { hasName, type NameTable } from './nameTable';
-import type { Hiding } from './protocol';
+import { hasName } from './nameTable';
+import type { GenericHiding, Hiding } from './protocol';
 import { AND_ITS_FRAMES, type CosmeticRule, parseCosmeticRule } from './rule';
 
 /** What `generichide`, `specifichide` and `elemhide` have left on. */
@@ -55,17 +55,16 @@ function filedUnder({ id, snapshot }: ActiveList, name: string, names: string[])
 /** Finds the cosmetic rules and scriptlets for a frame, across all lists. */
 export class CosmeticMatcher {
     private genericRules: ListedRule[] | null = null;
-    private tables: NameTable[] | null = null;
+    private genericByList: GenericHiding[] | null = null;
 
     constructor(
         private readonly lists: ActiveList[],
         private readonly leftOut: ReadonlySet<string>,
     ) {}
 
-    /** One for each list, in their order. */
-    nameTables(): NameTable[] {
-        this.tables ??= this.lists.map(list => linesOf(list.snapshot.genericNames));
-        return this.tables;
+    genericHiding(): GenericHiding {
+        const all = this.genericOfEachList();
+        return { tables: all.flatMap(each => each.tables), selectors: all.flatMap(each => each.selectors) };
     }
 
     rulesFor(place: FramePlace): FrameRules {
@@ -80,24 +79,24 @@ export class CosmeticMatcher {
 
         const inForce = new Map(rules.filter(isSwitchedOn).map(rule => [keyOf(rule.effect), rule]));
         silenced.forEach(key => inForce.delete(key));
-        const everywhere = place.generic ? this.lists.flatMap(list => linesOf(list.snapshot.genericSelectors)) : [];
         const frame: FrameRules = {
             hiding: {
-                selectors: everywhere.filter(selector => !silenced.has(selector)),
+                selectors: [],
                 styles: [],
                 procedures: [],
-                usesNames: place.generic,
-                exceptNames: silencers.flatMap(({ effect }) => (effect.kind === 'hide' ? effect.selector : [])),
+                usesGeneric: place.generic,
+                exceptions: silencers.flatMap(({ effect }) => (effect.kind === 'hide' ? effect.selector : [])),
             },
             scriptlets: new Map(),
-            sourceOf: key => inForce.get(key) ?? (place.generic && !silenced.has(key) ? this.generic(key) : undefined),
+            sourceOf: key =>
+                inForce.get(key) ?? (place.generic && !silenced.has(key) ? this.genericSource(key) : undefined),
         };
         inForce.forEach(({ effect }, key) => addEffect(frame, key, effect));
         return frame;
     }
 
     private rulesInScope({ host, topHost }: FramePlace): ListedRule[] {
-        const own = host ? namesOf(host) : [];
+        const own = namesOf(host);
         const above = host ? [...new Set([...own, ...namesOf(topHost)])] : [];
         const names = [...own, ...above.map(name => name + AND_ITS_FRAMES)];
         this.genericRules ??= this.lists.flatMap(({ id, snapshot }) =>
@@ -109,13 +108,19 @@ export class CosmeticMatcher {
         ];
     }
 
-    private generic(selector: string): RuleSource | undefined {
-        const list = this.lists.find(
-            ({ snapshot }, i) =>
-                hasName(this.nameTables()[i], selector) ||
-                `\n${snapshot.genericSelectors}\n`.includes(`\n${selector}\n`),
+    private genericOfEachList(): GenericHiding[] {
+        this.genericByList ??= this.lists.map(({ snapshot: { genericNames, genericSelectors } }) => ({
+            tables: genericNames === '' ? [] : [linesOf(genericNames)],
+            selectors: linesOf(genericSelectors),
+        }));
+        return this.genericByList;
+    }
+
+    private genericSource(selector: string): RuleSource | undefined {
+        const index = this.genericOfEachList().findIndex(
+            ({ tables, selectors }) => tables.some(table => hasName(table, selector)) || selectors.includes(selector),
         );
-        return list && /^.+$/.test(selector) ? { rule: `##${selector}`, listId: list.id } : undefined;
+        return index < 0 ? undefined : { rule: `##${selector}`, listId: this.lists[index].id };
     }
 }
 

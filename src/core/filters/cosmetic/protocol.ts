@@ -27,9 +27,15 @@ export interface Hiding {
     selectors: string[];
     styles: { key: string; selector: string; style: string }[];
     procedures: (Procedure & { key: string })[];
-    /** Whether the name tables apply, and which of their names do not. */
-    usesNames: boolean;
-    exceptNames: string[];
+    /** Whether `GenericHiding` applies, and which of its names and selectors do not. */
+    usesGeneric: boolean;
+    exceptions: string[];
+}
+
+/** What is hidden on every site. */
+export interface GenericHiding {
+    tables: NameTable[];
+    selectors: string[];
 }
 
 export interface Versioned<Value> {
@@ -49,7 +55,7 @@ export type RunProcedures = (
 export interface CosmeticUpdate {
     /** Null where blocking is off. */
     hiding?: Versioned<Hiding> | null;
-    names?: Versioned<NameTable[]>;
+    generic?: Versioned<GenericHiding>;
     /** The keys of all the scriptlets that the frame has been given. */
     scriptlets?: string[];
     /** The source of those that a subframe missed, and has to run by itself. */

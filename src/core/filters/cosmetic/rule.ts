@@ -29,10 +29,7 @@ export function parseCosmeticRule(line: string, trusted: boolean = false): Cosme
     const hosts = line.slice(0, match.index);
     const body = line.slice(match.index + marker.length).trim();
     if (hosts.startsWith('[$')) {
-        const [modifier, path] = PATH_MODIFIER.exec(hosts) ?? [];
-        return modifier
-            ? parseCosmeticRule(`${hosts.slice(modifier.length)}${marker}:matches-path(${path}) ${body}`, trusted)
-            : 'unsupported';
+        return parseWithModifier(hosts, marker, body);
     }
     const scope = parseSites(hosts);
     const isException = marker[1] === '@';
@@ -45,6 +42,15 @@ export function parseCosmeticRule(line: string, trusted: boolean = false): Cosme
         return hosts === '' ? 'domain' : 'scriptlet';
     }
     return scope ? { scope, isException, text: marker + body, effect } : 'domain';
+}
+
+/** Of AdGuard's `[$...]` modifiers only `path` is understood, and only before a single selector. */
+function parseWithModifier(start: string, marker: string, body: string): CosmeticRule | Problem {
+    const [modifier, path] = PATH_MODIFIER.exec(start) ?? [];
+    const rule =
+        modifier && parseCosmeticRule(`${start.slice(modifier.length)}${marker}:matches-path(${path}) ${body}`);
+    const effect = rule && typeof rule === 'object' ? rule.effect : null;
+    return rule && effect?.kind === 'procedure' && effect.procedure.chains.length === 1 ? rule : 'unsupported';
 }
 
 function parseSites(hosts: string): Scope | null {

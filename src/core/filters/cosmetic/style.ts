@@ -1,5 +1,5 @@
 const STRINGS = /"[^"]*"|'[^']*'/g;
-const INNERMOST_CALL = /([\w-]*)\([^();]*\)/g;
+const INNERMOST_CALL = /(?<![\w-])([\w-]*)\([^();]*\)/g;
 const DECLARATION = /^\s*[a-z-][\w-]*\s*:[\w\s.,%#!+*/-]+$/i;
 /** Only functions that are known to fetch nothing: a style that could fetch could also report what is on the page. */
 const HARMLESS_FUNCTION = new RegExp(
@@ -8,6 +8,7 @@ const HARMLESS_FUNCTION = new RegExp(
     'i',
 );
 const LENGTH_LIMIT = 2000;
+const DEPTH_LIMIT = 8;
 const GAP = /^\s*((margin|padding)(-\w+)?|(min-|max-)?height|top|bottom)\s*:[\w\s.%!-]+$/;
 
 function declarationsOf(style: string): string[] {
@@ -23,8 +24,7 @@ export function isHarmlessStyle(style: string): boolean {
     if (/["'[\]{}]/.test(rest)) {
         return false;
     }
-    for (let before = ''; rest !== before;) {
-        before = rest;
+    for (let depth = 0; depth < DEPTH_LIMIT && rest.includes('('); depth++) {
         rest = rest.replace(INNERMOST_CALL, (call, name: string) => (HARMLESS_FUNCTION.test(name) ? ' 0 ' : call));
     }
     return declarationsOf(rest).every(declaration => DECLARATION.test(declaration));

@@ -11,9 +11,9 @@ export function shaped(shape: RegExp): Parameter {
 export const anything: Parameter = () => true;
 export const required: Parameter = argument => argument !== '';
 export const pattern: Parameter = argument => isTextPattern(argument[0] === '!' ? argument.slice(1) : argument);
-export const number = shaped(/^\d*\.?\d*$/);
+export const number = shaped(/^\d*(\.\d*)?$/);
 export const position = shaped(/^-?\d+$/);
-export const delayRange = shaped(/^!?\d*-?\d*$/);
+export const delayRange = shaped(/^!?\d*(-\d*)?$/);
 export const cookiePath = shaped(/^(|\/|none)$/);
 export const jsonEdit: Parameter = argument => parseJsonEdit(argument) !== null;
 
