@@ -1,4 +1,4 @@
-import { isWebUrl, originOf } from '../../core/address/url';
+import { isWebUrl, originOf, withoutHash } from '../../core/address/url';
 import type { Clock } from '../../services/time';
 import type { Web } from '../pages';
 import type { LivePage } from '../pages/livePage';
@@ -26,8 +26,9 @@ export function applyDocumentRules({ navigator }: Web, blocker: Blocker, clock: 
             return null;
         }
         const engine = blocker.engineFor(page);
-        // A form's body would be lost on the way to another address.
-        const cleaned = method === 'GET' ? engine.cleanAddress(url) : url;
+        // A form's body would be lost on the way to another address, and a jump within the page would reload it.
+        const mayMove = method === 'GET' && withoutHash(url) !== withoutHash(page.current.url);
+        const cleaned = mayMove ? engine.cleanAddress(url) : url;
         if (cleaned !== url && !isGoingInCircles(page, cleaned.split('?', 1)[0])) {
             return { action: 'redirect', url: cleaned };
         }

@@ -174,7 +174,7 @@ export class Navigator {
         if (ruling?.action === 'redirect') {
             void this.load(page, ruling.url);
         } else if (ruling?.action === 'fail') {
-            this.events.emit('failed', page.tabId, ruling.failure);
+            this.fail(page, ruling.failure);
         } else if (!ruling && !isShowable(url)) {
             this.events.emit('unshowable', navigation);
         }
