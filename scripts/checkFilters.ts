@@ -31,7 +31,8 @@ const Type = v.pipe(
 const RequestLine = v.pipe(v.string(), v.parseJson(), v.object({ url: Address, frameUrl: Address, type: Type }));
 
 function loadList(path: string): ActiveList {
-    const { snapshot, ruleCount, skipped } = finish(compileList(legacyHookDecode(readFileSync(path))));
+    const text = legacyHookDecode(readFileSync(path));
+    const { snapshot, ruleCount, skipped } = finish(compileList(text, { trusted: true, platform: 'chromium' }));
     console.error(`${path}: ${ruleCount} rules, ${skipped.length} skipped`);
     return { id: path, snapshot };
 }

@@ -7,8 +7,11 @@ export class TextEncoder {
     }
 
     encodeInto(text: string, target: Uint8Array): { written: number } {
-        const bytes = this.encode(text);
-        target.set(bytes);
+        // A benchmark's peer spends time here, so it is a plain loop.
+        const bytes = /[^\0-~]/.test(text) ? unescape(encodeURIComponent(text)) : text;
+        for (let i = 0; i < bytes.length; i++) {
+            target[i] = bytes.charCodeAt(i);
+        }
         return { written: bytes.length };
     }
 }
