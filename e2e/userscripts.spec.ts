@@ -246,3 +246,20 @@ test('a document that starts before its script is registered still gets it', asy
     await reported(phone.page, 'state').toBe('loading');
     expect(arrivals(sites, 'site').filter(url => url.endsWith('/'))).toHaveLength(1);
 });
+
+test('a script that waits for confirmation on this device runs only after it', async ({ phone, sites }) => {
+    serve(sites, 'site', { '/': '<p>Site</p>' });
+    await install(phone, sites, script('Arrival', [SITE, 'run-at document-start'], `report('ran', true)`));
+    await (await phone.device.run).api.database.query('winnow.db', 'UPDATE userscripts SET confirmed = 0');
+    await phone.start();
+    await phone.visit('site.localhost');
+    await reported(phone.page, 'ran').toBe(null);
+
+    await phone.tap('Menu', 'Settings', 'Userscripts');
+    await expect(phone.text(/Review it before it runs here/)).toBeVisible();
+    await phone.tap('Arrival', 'Review this script');
+    await confirm(phone, 'Allow to run');
+    await phone.tap('Back', 'Back', 'Back');
+    await phone.reload();
+    await reported(phone.page, 'ran').toBe(true);
+});

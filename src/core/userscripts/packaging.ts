@@ -1,16 +1,8 @@
 import { grantsOf, powersOf } from './grants';
 import { fileNameOf, INTAKE_NAME, type Manifest, type Ticket } from './protocol';
-import type { Userscript } from './script';
-
-type Code = Pick<Userscript, 'header' | 'source' | 'assets'>;
+import type { Code } from './script';
 
 const HANDLER = { scriptHandler: 'Winnow', version: '1.0' };
-
-/** A script is kept from the page if it has powers to guard, unless it asks for the page's own objects. */
-export function wantsIsolation({ header, source, assets }: Code): boolean {
-    const reachesIntoPage = (): boolean => [source, ...assets.requires].some(code => code.includes('unsafeWindow'));
-    return header.world ? header.world === 'isolated' : powersOf(header.grants).length > 0 && !reachesIntoPage();
-}
 
 function manifestOf({ header, assets }: Code, serial: number, isIncognito: boolean): Manifest {
     const { name, namespace, version, description, author, matches, includes, excludes, resources, runAt } = header;

@@ -34,6 +34,8 @@ export interface Userscript extends SharedScript {
     previousVersion: string | null;
 }
 
+export type Code = Pick<Userscript, 'header' | 'source' | 'assets'>;
+
 /** Code that could be installed. */
 export interface Draft {
     source: string;

@@ -47,5 +47,6 @@ export function openLine(token: string): Line {
     const start = (): void => line.ask('start', { token, url });
     start();
     line.onReturn(start);
+    addEventListener('pagehide', event => event.isTrusted && line.ask('end'));
     return line;
 }

@@ -30,6 +30,7 @@ export function createSandbox(own: Globals): object {
     const sandbox = new Proxy(
         own,
         bare<ProxyHandler<Globals>>({
+            getPrototypeOf: () => Window.prototype,
             has: (_, key) => key in own || key in page,
             get: (_, key) => (key in own ? own[key] : fromPage(key)),
             set(_, key, value) {

@@ -22,7 +22,9 @@ export function reloadLateFrames(web: Web, installed: InstalledScripts, injectio
 
     function lacksAScript(url: string, { page, isMainFrame }: Sender): boolean {
         const fits = addressTest(url);
-        const started = runs.of(page).filter(run => run.url === url && run.sender.isMainFrame === isMainFrame);
+        const started = runs
+            .of(page)
+            .filter(run => !run.hasEnded && run.url === url && run.sender.isMainFrame === isMainFrame);
         return installed.value
             .filter(script => isActive(script) && !started.some(run => run.script.id === script.id))
             .some(script => isInScope(script.header.scope, fits, isMainFrame));

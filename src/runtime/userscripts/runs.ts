@@ -18,9 +18,12 @@ export interface Run {
     grants: Grant[];
     url: string;
     sender: Sender;
+    /** Its last calls are still answered: a value that is written as a page unloads can arrive after this. */
+    hasEnded: boolean;
 }
 
 const RUNS_PER_TAB = 1024;
+const ENDED_RUNS_KEPT = 64;
 
 export const Address = v.pipe(v.string(), v.maxLength(32_768));
 const Claim = v.object({ token: v.string(), url: Address });
@@ -44,20 +47,21 @@ export class Runs {
             if (!isOwnUrl || !isInScope(script.header.scope, addressTest(url), sender.isMainFrame)) {
                 throw new Error('No script may start here');
             }
-            this.add({ script, grants: grantsOf(script.header.grants), url, sender });
+            this.add({ script, grants: grantsOf(script.header.grants), url, sender, hasEnded: false });
         });
         this.handle('end', [], v.null(), (_, run) => this.end([run]));
-        web.pages.events.on('committed', page => this.end(this.of(page).filter(run => isLeftOver(run))));
+        web.pages.events.on('committed', page => this.end(this.of(page).filter(isLeftOver)));
         web.pages.events.on('released', page => {
             this.end(this.of(page));
             this.byPage.delete(page);
         });
         installed.watch(scripts => {
             const activeIds = new Set(scripts.filter(isActive).map(script => script.id));
-            this.end(this.all().filter(run => !activeIds.has(run.script.id)));
+            this.byPage.forEach((_, page) => this.forget(this.of(page).filter(run => !activeIds.has(run.script.id))));
         });
     }
 
+    /** Oldest first. */
     of(page: LivePage): Run[] {
         return Array.from(this.byPage.get(page)?.values() ?? []);
     }
@@ -81,13 +85,9 @@ export class Runs {
     push(to: (run: Run) => boolean, topic: string, payload: unknown = null): void {
         const isWanted = (sender: Sender): boolean => {
             const run = this.find(sender);
-            return run !== undefined && to(run);
+            return run !== undefined && !run.hasEnded && to(run);
         };
         this.web.bridge.push(isWanted, `script.${topic}`, payload);
-    }
-
-    private all(): Run[] {
-        return Array.from(this.byPage.keys()).flatMap(page => this.of(page));
     }
 
     private find(sender: Sender): Run | undefined {
@@ -95,24 +95,30 @@ export class Runs {
     }
 
     private add(run: Run): void {
-        const { page } = run.sender;
-        const ofPage = this.byPage.get(page) ?? new Map<string, Run>();
-        this.byPage.set(page, ofPage.set(addressOf(run.sender), run));
-        if (ofPage.size > RUNS_PER_TAB) {
-            const runs = this.of(page);
-            this.end([runs.find(({ sender }) => !sender.isMainFrame) ?? runs[0]]);
+        const { page, isMainFrame } = run.sender;
+        const earlier = this.of(page);
+        this.end(earlier.filter(each => isMainFrame && each.sender.isMainFrame && each.script.id === run.script.id));
+        this.forget(earlier.filter(each => each.hasEnded).slice(0, -ENDED_RUNS_KEPT));
+        if (earlier.length >= RUNS_PER_TAB) {
+            this.forget([earlier.find(each => each.hasEnded || !each.sender.isMainFrame) ?? earlier[0]]);
         }
+        this.byPage.set(page, (this.byPage.get(page) ?? new Map<string, Run>()).set(addressOf(run.sender), run));
     }
 
     private end(runs: Run[]): void {
-        for (const run of runs) {
-            this.byPage.get(run.sender.page)?.delete(addressOf(run.sender));
+        for (const run of runs.filter(each => !each.hasEnded)) {
+            run.hasEnded = true;
             this.events.emit('ended', run);
         }
     }
+
+    private forget(runs: Run[]): void {
+        this.end(runs);
+        runs.forEach(({ sender }) => this.byPage.get(sender.page)?.delete(addressOf(sender)));
+    }
 }
 
-/** A document says when it ends, but that message can be lost with it. */
-function isLeftOver({ sender }: Run): boolean {
-    return sender.visit !== sender.page.current;
+/** A document's word that it ends can be lost with it. The new one's scripts may have started before its commit. */
+function isLeftOver({ sender: { page, visit, isMainFrame }, url }: Run): boolean {
+    return visit !== page.current && !(isMainFrame && url === page.current.url);
 }

@@ -25,7 +25,7 @@ export function serveCommands(runs: Runs, commands: Watched<ScriptCommand[]>): v
 
     runs.handle('commands', [], Entries, (entries, run) => {
         const { script, grants, sender } = run;
-        if (!grants.includes('registerMenuCommand') && script.header.runAt !== 'context-menu') {
+        if (run.hasEnded || !(grants.includes('registerMenuCommand') || script.header.runAt === 'context-menu')) {
             throw new Error('Not granted');
         }
         const isSibling = (other: Run): boolean => other.sender.page === sender.page && other.script.id === script.id;

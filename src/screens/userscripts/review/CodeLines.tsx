@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Text } from '../../../components';
@@ -19,18 +19,25 @@ const LOOKS = {
 } as const;
 const FIRST_SHOWN = 60;
 const SHOWN_NEXT = 300;
+const PIECE_LENGTH = 500;
 
 /** A minified script is one line of megabytes, which no text view could lay out. */
-function inPieces({ kind, text }: ChangedLine): ChangedLine[] {
-    return (text.match(/[^]{1,500}/g) ?? ['']).map(piece => ({ kind, text: piece }));
+function firstPieces(lines: ChangedLine[], count: number): ChangedLine[] {
+    const pieces: ChangedLine[] = [];
+    for (const { kind, text } of lines.slice(0, count)) {
+        for (let start = 0; (start === 0 || start < text.length) && pieces.length < count; start += PIECE_LENGTH) {
+            pieces.push({ kind, text: text.slice(start, start + PIECE_LENGTH) });
+        }
+    }
+    return pieces;
 }
 
 /** Code or its changes, a stretch at a time. */
 export function CodeLines({ lines }: CodeLinesProps): ReactElement {
     const { t } = useTranslation();
     const theme = useTheme();
-    const pieces = useMemo(() => lines.flatMap(inPieces), [lines]);
     const [count, setCount] = useState(FIRST_SHOWN);
+    const pieces = firstPieces(lines, count + 1);
     return (
         <Card style={styles.card}>
             {pieces.slice(0, count).map(({ kind, text }, index) => {
@@ -45,7 +52,7 @@ export function CodeLines({ lines }: CodeLinesProps): ReactElement {
             {count < pieces.length && (
                 <Button
                     kind="plain"
-                    label={t('userscripts.review.showMore', { count: pieces.length - count })}
+                    label={t('userscripts.review.showMore')}
                     onPress={() => setCount(count + SHOWN_NEXT)}
                 />
             )}

@@ -6,6 +6,7 @@ import { packageCode } from '../../../src/core/userscripts/packaging';
 import { addedReach } from '../../../src/core/userscripts/reach';
 import { draftOf, NO_ASSETS, updateUrlsOf } from '../../../src/core/userscripts/script';
 import { isNewer } from '../../../src/core/userscripts/version';
+import { wantsIsolation } from '../../../src/core/userscripts/world';
 import { finish } from '../../../src/core/work';
 import { script } from '../../support/userscript';
 
@@ -75,4 +76,19 @@ test('code that closes its own wrapper does not get to run outside it', () => {
         runInNewContext(packageCode({ ...escaping, assets: NO_ASSETS }, 1, false, '3c9a'), { escaped }),
     ).toThrow(/Unexpected/);
     expect(escaped).not.toHaveBeenCalled();
+});
+
+test.each([
+    [true, ['grant GM_setValue'], 'document.title'],
+    [true, ['grant GM_setValue'], 'const $ = query; $("a")'],
+    [true, ['grant GM_setValue', 'require jquery.js'], '$("a")'],
+    [true, ['grant none', 'inject-into content'], ''],
+    [false, ['grant GM_setValue'], '$("a")'],
+    [false, ['grant GM_setValue'], 'unsafeWindow.player'],
+    [false, ['grant GM_setValue'], '/* global player */'],
+    [false, ['grant GM_setValue'], 'XMLHttpRequest.prototype.open = spy'],
+    [false, ['grant GM_setValue', 'inject-into page'], ''],
+    [false, ['grant GM_addStyle'], ''],
+])('isolation is %s for a script with %j and the code %j', (isIsolated, header, body) => {
+    expect(wantsIsolation({ ...draft(header, body), assets: NO_ASSETS })).toBe(isIsolated);
 });
