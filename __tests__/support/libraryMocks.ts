@@ -23,6 +23,9 @@ jest.mock('@op-engineering/op-sqlite', () => ({
     },
 }));
 
+// Its package does not export its mock, which puts itself in place.
+require('../../node_modules/@react-native-google-signin/google-signin/jest/build/jest/setup.js');
+
 const { getEnforcing } = TurboModuleRegistry;
 jest.spyOn(TurboModuleRegistry, 'getEnforcing').mockImplementation(name =>
     /^(Winnow|RNCWebView|RNDocumentPicker)/.test(name) ? nativeSide(name) : getEnforcing(name),

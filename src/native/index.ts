@@ -4,6 +4,7 @@ import { documents } from './documents';
 import { createBackground } from './downloads/background';
 import { files } from './downloads/files';
 import { power } from './downloads/power';
+import { createGoogle, type GoogleClientIds } from './google';
 import { createHttp } from './http';
 import { logger } from './logger';
 import { createNetwork } from './network';
@@ -15,7 +16,7 @@ import { createKeyValues, sql } from './storage';
 import { clock, scheduler } from './time';
 import { webView } from './webView';
 
-export function createPhoneServices(): Services {
+export function createPhoneServices(googleClientIds: GoogleClientIds): Services {
     return {
         background: createBackground(),
         camera,
@@ -23,6 +24,7 @@ export function createPhoneServices(): Services {
         crypto: NativeCrypto,
         documents,
         files,
+        google: createGoogle(googleClientIds),
         http: createHttp(),
         keyValues: createKeyValues(),
         logger,

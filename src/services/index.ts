@@ -4,6 +4,7 @@ import type { Clock, Scheduler } from './time';
 import type { Crypto } from './crypto';
 import type { Documents } from './documents';
 import type { Files } from './files';
+import type { Google } from './google';
 import type { Http } from './http';
 import type { Logger } from './logger';
 import type { Network } from './network';
@@ -22,6 +23,7 @@ export interface Services {
     crypto: Crypto;
     documents: Documents;
     files: Files;
+    google: Google;
     http: Http;
     keyValues: KeyValues;
     logger: Logger;

@@ -4,6 +4,7 @@ import type { Phone } from '../phone';
 import { createCamera } from './camera';
 import { documents } from './documents';
 import { createDownloadServices } from './downloads';
+import { createGoogle } from './google';
 import { createHostServices } from './hostServices';
 import { logger } from './logger';
 import { createPhoneServices } from './phoneServices';
@@ -12,12 +13,14 @@ import { createWebView } from './webView';
 export function createStandIns(link: HostLink, phone: Phone): Services {
     void link.host.network.setOnline(phone.now.connection !== 'offline');
     phone.watch('connection', connection => link.host.network.setOnline(connection !== 'offline'));
+    const hostServices = createHostServices(link.host);
     return {
         ...createDownloadServices(link.host, phone),
-        ...createHostServices(link.host),
+        ...hostServices,
         ...createPhoneServices(phone),
         camera: createCamera(phone),
         documents,
+        google: createGoogle(hostServices.http, phone.lacks),
         logger,
         webView: createWebView(link, phone.lacks),
     };

@@ -1,0 +1,2 @@
+export const DRIVE_ORIGIN = 'https://drive.localhost';
+export const GOOGLE_ACCOUNT = 'ann@harbour.example';
