@@ -7,6 +7,10 @@ const PATIENCE = { timeout: 60_000 };
 const webView = nativeSide('WinnowWebView');
 const http = nativeSide('WinnowHttp');
 
+// The app has no way to stop, and its daily timers would keep Jest waiting.
+const timers = jest.spyOn(global, 'setTimeout');
+afterAll(() => timers.mock.results.forEach(({ value }) => clearTimeout(value)));
+
 function signal(kind, body, questionId = '') {
     return act(async () => webView.onSignal.mock.calls[0][0]({ kind, body, questionId }));
 }
