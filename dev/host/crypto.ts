@@ -9,7 +9,7 @@ export const nodeCrypto: Crypto = {
     sha256OfText: async text => hash('sha256', text),
     async sha256OfFile(path) {
         const digest = createHash('sha256');
-        await pipeline(createReadStream(path), digest);
+        await pipeline(createReadStream(path, { highWaterMark: 256 * 1024 }), digest);
         return digest.digest('hex');
     },
     pbkdf2: async (secret, salt, rounds) => (await promisify(pbkdf2)(secret, salt, rounds, 20, 'sha1')).toString('hex'),

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { constants, open } from 'node:fs/promises';
+import { closeSync, constants, openSync, writeSync } from 'node:fs';
 import { type IncomingMessage, request as plainRequest } from 'node:http';
 import { request as secureRequest } from 'node:https';
 import { pipeline } from 'node:stream';
@@ -31,7 +31,8 @@ class NodeExchange implements HttpExchange {
     }
 
     async writeTo(path: string, offset: number, limit: number): Promise<number> {
-        const file = await open(path, constants.O_WRONLY + constants.O_CREAT);
+        // Handing each chunk to the thread pool costs more than writing it.
+        const file = openSync(path, constants.O_WRONLY + constants.O_CREAT);
         const deadline = performance.now() + WRITE_SPELL_MS;
         let written = 0;
         try {
@@ -40,7 +41,7 @@ class NodeExchange implements HttpExchange {
                 if (!chunk) {
                     break;
                 }
-                const { bytesWritten } = await file.write(chunk, 0, chunk.length, offset + written);
+                const bytesWritten = writeSync(file, chunk, 0, chunk.length, offset + written);
                 if (bytesWritten < chunk.length) {
                     throw new Error('ENOSPC: no space left on device');
                 }
@@ -48,7 +49,7 @@ class NodeExchange implements HttpExchange {
             } while (written < limit && performance.now() < deadline);
             return written;
         } finally {
-            await file.close();
+            closeSync(file);
         }
     }
 

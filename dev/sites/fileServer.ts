@@ -65,13 +65,13 @@ export function replyTo(
         ifRange === undefined ||
         (!String(ifRange).startsWith('W/') && [headers.etag, headers['last-modified']].includes(String(ifRange)));
     if (!asked || !isCurrent) {
-        return { file, status: 200, headers: { ...headers, 'content-length': size }, start: 0, end: size };
+        return { file, status: 200, headers: { ...headers, 'content-length': String(size) }, start: 0, end: size };
     }
     const [start, end] = [Number(asked[1]), Math.min(size, Number(asked[2] || size) + 1)];
     if (start >= end) {
         return { file, status: 416, headers: { ...headers, 'content-range': `bytes */${size}` }, start: 0, end: 0 };
     }
-    const ranged = { 'content-length': end - start, 'content-range': `bytes ${start}-${end - 1}/${size}` };
+    const ranged = { 'content-length': String(end - start), 'content-range': `bytes ${start}-${end - 1}/${size}` };
     return { file, status: 206, headers: { ...headers, ...ranged }, start, end };
 }
 

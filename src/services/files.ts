@@ -29,7 +29,7 @@ export interface Files {
     pickFolder(): Promise<SavedFile | null>;
     /** Rejects if the folder is gone, or no longer ours to use. */
     namesIn(folderUri: string): Promise<string[]>;
-    /** Never replaces a file: the system may choose another name instead. The part file stays. */
+    /** Settles once a copy is safely in the folder. It replaces no file: the system may choose another name. */
     publish(id: string, folderUri: string, name: string): Promise<SavedFile>;
     open(folderUri: string, file: SavedFile): Promise<'opened' | 'missing' | 'noApp'>;
     /** A file that is already gone is no error. */

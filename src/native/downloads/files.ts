@@ -38,7 +38,11 @@ export const files: Files = {
         }
         return Native.namesIn(folderUri);
     },
-    publish: (id, folderUri, name) => Native.publish(id, folderUri, name) as Promise<SavedFile>,
+    async publish(id, folderUri, name) {
+        // Android syncs the copy itself.
+        await (Platform.OS === 'ios' && Native.flushPart(id));
+        return (await Native.publish(id, folderUri, name)) as SavedFile;
+    },
     open: (folderUri, { uri, name }) => Native.openFile(folderUri, uri, name) as ReturnType<Files['open']>,
     remove: (folderUri, { uri }) => Native.removeFile(folderUri, uri),
 };

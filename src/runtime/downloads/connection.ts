@@ -38,8 +38,11 @@ export class Connection {
 
     /** Whether help that takes `latencyMs` to arrive would still be of use. */
     needsHelp(latencyMs: number): boolean {
-        const msPerByte = this.received > 0 ? (this.clock.sinceBoot() - this.openedAt) / this.received : Infinity;
-        return this.remainder >= 2 * SMALLEST_SHARE && this.remainder * msPerByte > 2 * latencyMs;
+        if (this.received === 0) {
+            return this.remainder >= 2 * SMALLEST_SHARE;
+        }
+        const msPerByte = (this.clock.sinceBoot() - this.openedAt) / this.received;
+        return this.remainder >= SMALLEST_WRITE && this.remainder * msPerByte > 2 * latencyMs;
     }
 
     giveUpHalf(): Segment {

@@ -45,19 +45,13 @@ export class Job {
 
     /** Gives how the download ended, or nothing if it was stopped first. It never rejects. */
     async run(): Promise<Partial<Download>> {
-        const { signal } = this.stopping;
-        const { services, pageFile } = this.tools;
-        try {
-            // A folder that is gone should show now, and not after the last byte.
-            await this.inFolder(services.files.namesIn(this.download.folderUri));
-            await (isMadeByPage(this.download.url) ? this.copyFromPage() : this.fetch());
-            return signal.aborted ? {} : await this.finish();
-        } catch (error) {
-            const failure = await this.explain(error);
-            return signal.aborted ? {} : { state: 'failed', error: failure, endedAt: services.clock.now() };
-        } finally {
-            pageFile?.close();
+        const outcome = await this.attempt();
+        if (outcome.state !== 'done') {
+            // If this record cannot be written, the one before it still holds.
+            await this.record().catch(() => {});
         }
+        this.transfer = null;
+        return outcome;
     }
 
     stop(): void {
@@ -84,6 +78,22 @@ export class Job {
         return (this.transfer ?? this.tools.pageFile)?.progress ?? stored;
     }
 
+    private async attempt(): Promise<Partial<Download>> {
+        const { signal } = this.stopping;
+        const { services, pageFile } = this.tools;
+        try {
+            // A folder that is gone should show now, and not after the last byte.
+            await this.inFolder(services.files.namesIn(this.download.folderUri));
+            await (isMadeByPage(this.download.url) ? this.copyFromPage() : this.fetch());
+            return signal.aborted ? {} : await this.finish();
+        } catch (error) {
+            const failure = await this.explain(error);
+            return signal.aborted ? {} : { state: 'failed', error: failure, endedAt: services.clock.now() };
+        } finally {
+            pageFile?.close();
+        }
+    }
+
     private save(changes: Partial<Download>): Promise<void> {
         this.download = { ...this.download, ...changes };
         return this.tools.save(changes);
@@ -96,7 +106,8 @@ export class Job {
             const { segments, receivedBytes } = this.progress;
             if (source && receivedBytes !== this.download.receivedBytes) {
                 await this.tools.services.files.flushPart(this.download.id);
-                await this.save({ source, segments, receivedBytes });
+                // A slow flush can outlast the job.
+                await (this.transfer && this.save({ source, segments, receivedBytes }));
             }
         });
     }
@@ -104,7 +115,7 @@ export class Job {
     /** The record goes first, for the same reason. */
     private empty(): Promise<void> {
         return this.recording.runExclusive(async () => {
-            await this.save(NOTHING_HELD);
+            await (this.download.source && this.save(NOTHING_HELD));
             await this.tools.services.files.resetPart(this.download.id);
         });
     }
@@ -137,8 +148,7 @@ export class Job {
         const path = await services.files.partPath(this.download.id);
         const target = { path, empty: this.empty.bind(this), admit: this.admit.bind(this) };
         this.transfer = new Transfer(this.download, ranges, target, services);
-        // If the last record cannot be written, the one before it still holds.
-        await this.transfer.run(this.stopping.signal).finally(() => this.record().catch(() => {}));
+        await this.transfer.run(this.stopping.signal);
     }
 
     private async copyFromPage(): Promise<void> {
