@@ -73,6 +73,8 @@ class NodeExchange implements HttpExchange {
             method,
             timeout,
             signal,
+            // A socket that is aborted on its way back to Node's pool raises an error that nothing can catch.
+            agent: false,
         });
         outgoing.on('timeout', () => outgoing.destroy(new Error('Timed out')));
         outgoing.end(body && Buffer.from(body.data, body.encoding));
