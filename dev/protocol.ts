@@ -2,6 +2,7 @@ import { decode, encode, ExtensionCodec } from '@msgpack/msgpack';
 import type { Crypto } from '../src/services/crypto';
 import type { Files } from '../src/services/files';
 import type { HttpBody, HttpHead, HttpRequest } from '../src/services/http';
+import type { Secrets } from '../src/services/secrets';
 import type { Database, KeyValues } from '../src/services/storage';
 import type { PageViewProps, WebViewCapabilities, WebViewCommands } from '../src/services/webView';
 import type { Answer, Question, QuestionKind, WebViewClient } from '../src/services/webViewClient';
@@ -34,6 +35,7 @@ export interface HostApi {
     http: ByHandle<HttpBody & { send(request: HttpRequest): HttpHead }>;
     keyValues: KeyValues;
     network: { setOnline(isOnline: boolean): Promise<void> };
+    secrets: Secrets;
     views: {
         capabilities(): Promise<WebViewCapabilities>;
         mount(props: Omit<PageViewProps, 'visible'>, viewport: Viewport): Promise<void>;

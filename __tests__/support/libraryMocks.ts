@@ -11,6 +11,11 @@ jest.mock('@react-native-async-storage/async-storage', () => require('@react-nat
 jest.mock('@react-native-clipboard/clipboard', () => require('@react-native-clipboard/clipboard/jest/clipboard-mock'));
 jest.mock('react-native-blob-util', () => ({ fs: { dirs: { CacheDir: '/cache', DocumentDir: '/documents' } } }));
 
+// It ships no mock, and has the calls of async-storage.
+jest.mock('react-native-encrypted-storage', () =>
+    require('@react-native-async-storage/async-storage/jest').createAsyncStorage('keystore'),
+);
+
 // op-sqlite ships no mock, so its calls go to real SQLite.
 jest.mock('@op-engineering/op-sqlite', () => ({
     open({ name }) {

@@ -73,6 +73,8 @@ export class AppRun {
                     engine.isOnline = isOnline;
                 },
             },
+            // Stands for the system's keystore, so it is no file of the app's.
+            secrets: createKeyValues(sqlite.open('keystore.db')),
             views: {
                 capabilities: () => engine.capabilities(),
                 mount: (props, viewport) => engine.mount(props, viewport),

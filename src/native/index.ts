@@ -9,6 +9,7 @@ import { createHttp } from './http';
 import { logger } from './logger';
 import { createNetwork } from './network';
 import { permissions } from './permissions';
+import { secrets } from './secrets';
 import { sharing } from './sharing';
 import { shell } from './shell';
 import NativeCrypto from './specs/NativeWinnowCrypto';
@@ -32,6 +33,7 @@ export function createPhoneServices(googleClientIds: GoogleClientIds): Services 
         permissions,
         power,
         scheduler,
+        secrets,
         sharing,
         shell,
         sql,

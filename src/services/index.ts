@@ -10,6 +10,7 @@ import type { Logger } from './logger';
 import type { Network } from './network';
 import type { Permissions } from './permissions';
 import type { Power } from './power';
+import type { Secrets } from './secrets';
 import type { Sharing } from './sharing';
 import type { Shell } from './shell';
 import type { KeyValues, Sql } from './storage';
@@ -31,6 +32,7 @@ export interface Services {
     permissions: Permissions;
     power: Power;
     scheduler: Scheduler;
+    secrets: Secrets;
     sharing: Sharing;
     shell: Shell;
     sql: Sql;

@@ -2,7 +2,7 @@ import type { Services } from '../../../src/services';
 import type { HostApi } from '../../protocol';
 
 /** The services that the Node host carries out. */
-export function createHostServices(host: HostApi): Pick<Services, 'crypto' | 'http' | 'keyValues' | 'sql'> {
+export function createHostServices(host: HostApi): Pick<Services, 'crypto' | 'http' | 'keyValues' | 'secrets' | 'sql'> {
     const { sha256OfText, sha256OfFile, pbkdf2 } = host.crypto;
     const randomHex = (byteCount: number): string =>
         Array.from(crypto.getRandomValues(new Uint8Array(byteCount)), byte => byte.toString(16).padStart(2, '0')).join(
@@ -23,6 +23,7 @@ export function createHostServices(host: HostApi): Pick<Services, 'crypto' | 'ht
             },
         },
         keyValues: host.keyValues,
+        secrets: host.secrets,
         sql: {
             open: name => ({
                 query: (...args) => host.database.query(name, ...args),
