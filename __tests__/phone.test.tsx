@@ -8,8 +8,10 @@ const webView = nativeSide('WinnowWebView');
 const http = nativeSide('WinnowHttp');
 
 // The app has no way to stop, and its daily timers would keep Jest waiting.
-const timers = jest.spyOn(global, 'setTimeout');
-afterAll(() => timers.mock.results.forEach(({ value }) => clearTimeout(value)));
+const timers = [];
+const startTimer = setTimeout;
+global.setTimeout = (...args) => timers[timers.push(startTimer(...args)) - 1];
+afterAll(() => timers.forEach(clearTimeout));
 
 function signal(kind, body, questionId = '') {
     return act(async () => webView.onSignal.mock.calls[0][0]({ kind, body, questionId }));

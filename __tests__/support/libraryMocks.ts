@@ -1,4 +1,4 @@
-import { TurboModuleRegistry } from 'react-native';
+import { NativeModules, TurboModuleRegistry } from 'react-native';
 import { nativeSide } from './nativeSide';
 
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
@@ -30,6 +30,9 @@ jest.mock('@op-engineering/op-sqlite', () => ({
 
 // Its package does not export its mock, which puts itself in place.
 require('../../node_modules/@react-native-google-signin/google-signin/jest/build/jest/setup.js');
+
+// Its mock leaves out the module that sends the battery's events.
+NativeModules.RNDeviceInfo = nativeSide('RNDeviceInfo');
 
 const { getEnforcing } = TurboModuleRegistry;
 jest.spyOn(TurboModuleRegistry, 'getEnforcing').mockImplementation(name =>
