@@ -1,4 +1,4 @@
-// Run by gjs. It drives WebKitGTK as ios/Winnow/WebView drives WKWebView, and speaks JSON lines on its standard streams.
+// Run by gjs. It drives WebKitGTK as ios/Winnow/WebView drives WKWebView, and speaks in lines of JSON.
 imports.gi.versions.Gtk = '3.0';
 imports.gi.versions.WebKit2 = '4.1';
 const { Gio, GLib, Gtk, JavaScriptCore, WebKit2: WebKit } = imports.gi;

@@ -1,6 +1,6 @@
 import type { RequestType } from './requestTypes';
 
-/** A request as a page script saw it. WebKit blocks by itself and tells the app nothing, so the report is made of these. */
+/** A request as a page script saw it. WebKit tells the app nothing of what it blocks, so these have to. */
 export interface SeenLoad {
     url: string;
     type: RequestType;

@@ -107,12 +107,12 @@ export class NetworkMatcher {
             dottedHost === page.dottedHost ? SAME_HOST : dottedHost.endsWith(page.dottedSite) ? SAME_SITE : THIRD_PARTY;
         const mask = asked | (party << PARTY_SHIFT) | this.switchedOff;
         const probe: Probe = { url, lowerUrl, method, mask, pageNames: page.names, all };
-
         const { unkeyed, tokenExceptions } = this.byMask.get(mask) ?? this.addMask(mask);
 
         let best = candidates.length > 0 ? strongest(candidates, probe, null) : null;
         best = page.candidates.length > 0 ? strongest(page.candidates, probe, best) : best;
         best = unkeyed.length > 0 ? strongest(unkeyed, probe, best) : best;
+        // Splitting the path is the dearest step, and only an exception could change a verdict of blocked.
         const isSettled =
             best?.rank === BLOCK &&
             tokenExceptions.length <= FEW_RULES &&

@@ -65,6 +65,11 @@ const FLAGS = new Map<string, 'important' | 'badfilter' | 'matchCase'>([
     ['badfilter', 'badfilter'],
     ['match-case', 'matchCase'],
 ]);
+const NOTE_TO_READERS = /^(reason|_+)$/;
+const BEYOND_REACH = (
+    'app cname content cookie csp header hls inline-font inline-script ipaddress jsonprune network permissions ' +
+    'referrerpolicy removeheader replace requestheader stealth uritransform urltransform xmlprune'
+).split(' ');
 const METHODS = /^(~?(connect|delete|get|head|options|patch|post|put)(\||$))+$/i;
 /** A comma that neither is escaped nor stands inside a regex's `{1,3}`. */
 const BETWEEN_OPTIONS = /(?<!\\),(?!\d*\})/;
@@ -150,15 +155,8 @@ function readValue(options: RuleOptions, name: string, value: string): Problem |
         case 'urlskip':
             return setEffect(options, { kind: 'urlskip', value }, false);
         default:
-            // These two are notes to the reader.
-            return name === 'reason' || /^_+$/.test(name) ? null : unknownOption(name);
+            return NOTE_TO_READERS.test(name) ? null : BEYOND_REACH.includes(name) ? 'unsupported' : 'option';
     }
-}
-
-function unknownOption(name: string): Problem {
-    const beyondReach =
-        /^(app|cname|content|cookie|csp|(request)?header|hls|inline-(font|script)|ipaddress|(json|xml)prune|network|permissions|referrerpolicy|removeheader|replace|stealth|ur[il]transform)$/;
-    return beyondReach.test(name) ? 'unsupported' : 'option';
 }
 
 function setScope(options: RuleOptions, field: 'scope' | 'targets' | 'methods', value: string): Problem | null {

@@ -71,15 +71,10 @@ export function convertRule(rule: NetworkRule, add: (tier: Tier, rule: ContentRu
     if (sparedPages.length + sparedHosts.length === 0) {
         emit(options.important ? 'important' : scope?.only.length ? 'specific' : 'generic', BLOCK, urls, kinds, pages);
     } else {
+        const sparedUrls = sparedHosts.map(name => ({ 'url-filter': hostFilter(name) }));
         emit('withHoles', BLOCK, urls, kinds, pages);
         emit('withHoles', ALLOW, urls, kinds, onPages('if', sparedPages));
-        emit(
-            'withHoles',
-            ALLOW,
-            sparedHosts.map(name => ({ 'url-filter': hostFilter(name) })),
-            kinds,
-            pages,
-        );
+        emit('withHoles', ALLOW, sparedUrls, kinds, pages);
     }
 }
 
@@ -107,16 +102,17 @@ function withinTargets(filters: string[], { isException, pattern, options: { tar
     const hosts = targets.only.filter(name => !isRegexPattern(name)).map(hostFilter);
     return filters.flatMap(filter => {
         if (filter[0] !== '^') {
-            // The slash that ends the host may be the one with which the pattern begins.
-            return hosts.flatMap(host =>
-                filter === '.*'
-                    ? host
-                    : [`${host}.*${filter}`, ...(/^\/[^*?]/.test(filter) ? [host + filter.slice(1)] : [])],
-            );
+            return hosts.flatMap(host => afterHost(host, filter));
         }
         const host = hostOfPattern(pattern) ?? hostOfNormalised(filter.replace(/\\/g, ''));
         return isException || isInScope(targets, namesOf(host)) ? filter : [];
     });
+}
+
+function afterHost(host: string, filter: string): string[] {
+    // The slash that ends the host may be the one with which the filter begins.
+    const atOnce = /^\/[^*?]/.test(filter) ? [host + filter.slice(1)] : [];
+    return filter === '.*' ? [host] : [`${host}.*${filter}`, ...atOnce];
 }
 
 function typeTriggersOf(types: number): Trigger[] {
