@@ -13,6 +13,7 @@ import { notice } from '../../store/notice/slice';
 import type { Thunk } from '../../store/types';
 import { DownloadFacts } from './DownloadFacts';
 import { mainActionOf } from './mainAction';
+import { useClearedNotice } from './useClearedNotice';
 
 interface DownloadSheetProps {
     download: Download;
@@ -41,6 +42,8 @@ export function DownloadSheet({ download, onClose }: DownloadSheetProps): ReactE
     const main = mainActionOf(download, t);
     const isDone = state === 'done';
     const hasLink = !isMadeByPage(url);
+
+    useClearedNotice();
 
     function closeAndRun(action: Thunk<unknown>): void {
         onClose();

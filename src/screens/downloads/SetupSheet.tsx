@@ -16,6 +16,7 @@ import { SPACE } from '../../theme/tokens';
 import { ConnectionsRow } from './ConnectionsRow';
 import { FolderSheet } from './FolderSheet';
 import { kindIcon } from './kindIcon';
+import { useClearedNotice } from './useClearedNotice';
 
 interface SetupSheetProps {
     offer: Offer;
@@ -39,6 +40,7 @@ export function SetupSheet({ offer }: SetupSheetProps): ReactElement {
     const comeBack = (): void => setInstead(null);
     const decline = (): void => offers.decline(offer);
 
+    useClearedNotice();
     useEffect(() => {
         const examining = new AbortController();
         void attempt(() => offers.examine(id, examining.signal));
