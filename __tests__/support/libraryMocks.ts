@@ -34,6 +34,9 @@ require('../../node_modules/@react-native-google-signin/google-signin/jest/build
 // Its mock leaves out the module that sends the battery's events.
 NativeModules.RNDeviceInfo = nativeSide('RNDeviceInfo');
 
+// The battery's events come from the native module itself, which the library's mock leaves out.
+NativeModules.RNDeviceInfo = nativeSide('RNDeviceInfo');
+
 const { getEnforcing } = TurboModuleRegistry;
 jest.spyOn(TurboModuleRegistry, 'getEnforcing').mockImplementation(name =>
     /^(Winnow|RNCWebView|RNDocumentPicker)/.test(name) ? nativeSide(name) : getEnforcing(name),
