@@ -62,7 +62,7 @@ describe('history', () => {
         const { storage, database } = await openStorage();
         const hosts = ['shop.org', 'm.shop.org:8080', 'workshop.org', 'shop.org.uk'];
         await storage.history.put(hosts.map((host, i) => ({ ...entry(`https://${host}/`, '', 9 - i), id: `${i}` })));
-        await storage.history.clear({ site: 'shop.org' }, 50);
+        await storage.history.clear({ site: 'shop.org' }, 50, 'everywhere');
         expect(urlsOf(await storage.history.list(ALL))).toEqual(['https://workshop.org/', 'https://shop.org.uk/']);
         expect(await database.query('SELECT category, id, updatedAt FROM tombstones')).toEqual([
             { category: 'history', id: '0', updatedAt: 50 },

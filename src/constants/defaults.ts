@@ -49,6 +49,7 @@ export const DEFAULTS: Defaults = {
         ],
         newTabSections: ['shortcuts', 'bookmarks', 'blocked'],
         newTabTiles: [],
+        syncCategories: ['bookmarks', 'settings', 'userscripts'],
         blockingEnabled: true,
         downloadFolder: null,
         downloadConnections: 4,

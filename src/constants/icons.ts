@@ -13,6 +13,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import Cloud from 'lucide-react-native/icons/cloud';
 import Code from 'lucide-react-native/icons/code';
 import Cookie from 'lucide-react-native/icons/cookie';
 import Copy from 'lucide-react-native/icons/copy';
@@ -101,6 +102,7 @@ export const ICONS = {
     chats: MessagesSquare,
     check: Check,
     close: X,
+    cloud: Cloud,
     code: Code,
     connections: Network,
     cookie: Cookie,

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { DOWNLOAD_SETTINGS } from './downloads/rules';
+import { CATEGORIES } from './sync/records';
 
 export const THEME_MODES = ['system', 'light', 'dark'] as const;
 export const ACCENTS = ['teal', 'blue', 'violet', 'rose', 'orange', 'slate'] as const;
@@ -30,6 +31,7 @@ export const SettingsSchema = v.object({
     linkMenu: v.array(v.string()),
     newTabSections: v.array(v.string()),
     newTabTiles: v.pipe(v.array(ShortcutSchema), v.maxLength(SHORTCUT_LIMIT)),
+    syncCategories: v.array(v.picklist(CATEGORIES)),
     blockingEnabled: v.boolean(),
     ...DOWNLOAD_SETTINGS,
 });

@@ -22,6 +22,7 @@ import type { Routes } from '../screens/routes';
 import { ScannerScreen } from '../screens/scanner/ScannerScreen';
 import { SearchEngineScreen } from '../screens/settings/SearchEngineScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { SyncScreen } from '../screens/sync/SyncScreen';
 import { TabsScreen } from '../screens/tabs/TabsScreen';
 import { ScriptScreen } from '../screens/userscripts/detail/ScriptScreen';
 import { ScriptValueScreen } from '../screens/userscripts/detail/ScriptValueScreen';
@@ -58,6 +59,7 @@ export function Screens(): ReactElement {
             <Stack.Screen name="ScriptValue" getComponent={() => ScriptValueScreen} />
             <Stack.Screen name="SearchEngine" getComponent={() => SearchEngineScreen} />
             <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+            <Stack.Screen name="Sync" getComponent={() => SyncScreen} />
             <Stack.Screen name="Tabs" getComponent={() => TabsScreen} />
             <Stack.Screen name="Userscripts" getComponent={() => UserscriptsScreen} />
         </Stack.Navigator>

@@ -22,6 +22,7 @@ import { createPageTools, type PageTools } from './pageTools';
 import { Prompts } from './prompts';
 import { LiveSettings } from './settings';
 import { Sites } from './sites';
+import { Sync } from './sync/sync';
 import { Activity } from './tabs/activity';
 import { Keepsakes } from './tabs/keepsakes';
 import { Userscripts } from './userscripts';
@@ -45,6 +46,7 @@ export interface Runtime extends Downloading {
     settings: LiveSettings;
     siteIcons: SiteIcons;
     sites: Sites;
+    sync: Sync;
     troubleshooter: Troubleshooter;
     userscripts: Userscripts;
     visits: Visits;
@@ -77,6 +79,7 @@ export function createRuntime(services: Services, storage: Storage, defaults: De
     });
     const downloading = createDownloading(services, storage, web, settings, sites);
     const userscripts = new Userscripts({ services, storage, web, prompts, downloads: downloading.downloads });
+    const sync = new Sync(storage, { settings, sites, customRules, lists, userscripts }, services);
 
     return {
         ...downloading,
@@ -97,6 +100,7 @@ export function createRuntime(services: Services, storage: Storage, defaults: De
                 blocker.settled(),
                 keepListsFresh(lists, settings, services),
                 userscripts.keepChecking(),
+                sync.start(),
             ]);
         },
         activity: new Activity(web),
@@ -112,6 +116,7 @@ export function createRuntime(services: Services, storage: Storage, defaults: De
         settings,
         siteIcons: new SiteIcons(storage, blocker, services),
         sites,
+        sync,
         troubleshooter: new Troubleshooter(web, [ruleSuspects({ blocker, cosmetics, customRules, reports })]),
         userscripts,
         visits: new Visits(web, storage.history, services),

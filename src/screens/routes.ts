@@ -24,6 +24,7 @@ export type Routes = {
     ScriptValue: { scriptId: string; valueKey: string };
     SearchEngine: undefined;
     Settings: undefined;
+    Sync: undefined;
     Tabs: undefined;
     Userscripts: undefined;
 };

@@ -11,6 +11,8 @@ import { ScriptDataRepository } from './scriptData';
 import { SettingsRepository } from './settings';
 import { SitesRepository } from './sites';
 import { SnapshotsRepository } from './snapshots';
+import { SharedSettingsRepository } from './sync/sharedSettings';
+import { SyncRepository } from './sync/sync';
 import { TabsRepository } from './tabs';
 import { UserscriptsRepository } from './userscripts';
 
@@ -25,9 +27,11 @@ export interface Storage {
     history: HistoryRepository;
     scriptData: ScriptDataRepository;
     settings: SettingsRepository;
+    sharedSettings: SharedSettingsRepository;
     siteIcons: SiteIconsRepository;
     sites: SitesRepository;
     snapshots: SnapshotsRepository;
+    sync: SyncRepository;
     tabs: TabsRepository;
     userscripts: UserscriptsRepository;
 }
@@ -49,9 +53,11 @@ export function createStorage({ sql, keyValues }: Pick<Services, 'sql' | 'keyVal
         history: new HistoryRepository(database),
         scriptData: new ScriptDataRepository(database),
         settings: new SettingsRepository(database),
+        sharedSettings: new SharedSettingsRepository(database),
         siteIcons: new SiteIconsRepository(database),
         sites: new SitesRepository(database),
         snapshots: new SnapshotsRepository(sql),
+        sync: new SyncRepository(database, keyValues),
         tabs: new TabsRepository(database, keyValues),
         userscripts: new UserscriptsRepository(database),
     };

@@ -73,6 +73,14 @@ export class UserscriptsRepository {
         ]);
     }
 
+    /** Its values, hosts and other versions follow it. */
+    changeId(from: string, to: string): Promise<void> {
+        return this.database.transact([
+            ['DELETE FROM userscripts WHERE id = ?', [to]],
+            ['UPDATE userscripts SET id = ? WHERE id = ?', [to, from]],
+        ]);
+    }
+
     /** Its values, hosts and other versions go with it. */
     remove(id: string, updatedAt: number): Promise<void> {
         return this.database.transact([

@@ -8,6 +8,7 @@ import { wirePageTools } from './pageTools/wiring';
 import { wirePicker } from './picker/wiring';
 import { reducer } from './reducer';
 import { wireSettings } from './settings/wiring';
+import { wireSync } from './sync/wiring';
 import { wireTabs } from './tabs/wiring';
 import type { Dispatch, Environment, State, Wiring } from './types';
 import { wireUserscripts } from './userscripts/wiring';
@@ -39,6 +40,7 @@ export function createStore(environment: Environment): AppStore {
     wirePageTools(wiring);
     wirePicker(wiring);
     wireSettings(wiring);
+    wireSync(wiring);
     wireTabs(wiring);
     wireUserscripts(wiring);
     return store;

@@ -8,6 +8,7 @@ import { pages, prompts, views } from './pages/slice';
 import { connections, pageSearch } from './pageTools/slice';
 import { picking } from './picker/slice';
 import { settings, sites } from './settings/slice';
+import { sync } from './sync/slice';
 import { tabGroups, tabs } from './tabs/slice';
 import { userscripts } from './userscripts/slice';
 
@@ -24,6 +25,7 @@ export const reducer = combineReducers({
     prompts: prompts.reducer,
     settings: settings.reducer,
     sites: sites.reducer,
+    sync: sync.reducer,
     tabGroups: tabGroups.reducer,
     tabs: tabs.reducer,
     userscripts,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { CameraGroup } from './CameraGroup';
 import { ClockGroup } from './ClockGroup';
 import { DeviceGroup } from './DeviceGroup';
+import { GoogleGroup } from './GoogleGroup';
 import type { PanelProps } from './Group';
 import { PowerGroup } from './PowerGroup';
 import { SitesGroup } from './SitesGroup';
@@ -12,6 +13,7 @@ export function Panel(props: PanelProps): ReactElement {
     return (
         <aside className="panel" aria-label="Device panel">
             <SitesGroup {...props} />
+            <GoogleGroup {...props} />
             <DeviceGroup {...props} />
             <PowerGroup {...props} />
             <ClockGroup {...props} />

@@ -11,6 +11,16 @@ export interface HistoryEntry {
     updatedAt: number;
 }
 
+/** All that is kept of a time range having been cleared, so that no device or backup brings any of it back. */
+export interface Clearing {
+    id: string;
+    /** When it was cleared, which is also where the range ends. */
+    updatedAt: number;
+    since: number;
+}
+
+export type ClearReach = 'device' | 'everywhere';
+
 export const TIME_RANGES = ['hour', 'today', 'week', 'month', 'all'] as const;
 export type TimeRange = (typeof TIME_RANGES)[number];
 

@@ -11,6 +11,7 @@ import { permissions } from './permissions';
 import { picker } from './picker';
 import { scanner } from './scanner';
 import { settings } from './settings';
+import { sync } from './sync';
 import { tabs } from './tabs';
 import { userscripts } from './userscripts';
 
@@ -31,6 +32,7 @@ export const en = {
     picker,
     scanner,
     settings,
+    sync,
     tabs,
     userscripts,
 };

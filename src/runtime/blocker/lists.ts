@@ -32,6 +32,10 @@ function unfetched({ name, sourceUrl, enabled }: ListOffer): FilterList {
     return { id, name, sourceUrl, enabled, ...NO_RULES, failure: null };
 }
 
+function offeredAt(sourceUrl: string): FilterList {
+    return unfetched({ name: catalogueEntryAt(sourceUrl)?.name ?? displayOrigin(sourceUrl), sourceUrl, enabled: true });
+}
+
 function countsOf({ ruleCount, skipped }: CompiledList): Partial<FilterList> {
     return { ruleCount, skippedCount: skipped.length };
 }
@@ -60,10 +64,15 @@ export class FilterLists {
         private readonly initial: ListOffer[],
     ) {}
 
+    /** The lists that a new install has. */
+    get asInstalled(): ListOffer[] {
+        return [...this.initial, STARTER];
+    }
+
     /** Puts the stored rules in force. It asks nothing of the network. */
     async load(): Promise<void> {
         const [stored] = await Promise.all([
-            this.storage.filterLists.load(() => [...this.initial, STARTER].map(unfetched)),
+            this.storage.filterLists.load(() => this.asInstalled.map(unfetched)),
             this.customRules.load(),
         ]);
         const lists: FilterList[] = [];
@@ -102,8 +111,7 @@ export class FilterLists {
     /** A list that cannot be fetched is not added. One that is there already is switched on. */
     subscribe(sourceUrl: string): Promise<ListFailure | null> {
         const known = this.all.value.find(list => list.sourceUrl === sourceUrl);
-        const name = catalogueEntryAt(sourceUrl)?.name ?? displayOrigin(sourceUrl);
-        const blank = unfetched({ name, sourceUrl, enabled: true });
+        const blank = offeredAt(sourceUrl);
         return known ? this.setEnabled(known.id, true) : this.fetch(blank, download => this.keep(blank, download));
     }
 
@@ -123,6 +131,19 @@ export class FilterLists {
             this.publish(this.all.value.filter(list => list.id !== id));
             await this.storage.snapshots.remove(id);
         });
+    }
+
+    /** Follows a choice made on another device. A list that is new here is added at once, and fetched afterwards. */
+    async receive(sourceUrl: string, state: 'on' | 'off' | 'absent'): Promise<void> {
+        const { id } = await this.writing.runExclusive(async () => {
+            const list = this.all.value.find(each => each.sourceUrl === sourceUrl) ?? offeredAt(sourceUrl);
+            await this.save({ ...(state === 'on' ? await this.restore(list) : list), enabled: state === 'on' });
+            return list;
+        });
+        await (state === 'absent' && id !== STARTER_LIST_ID && this.remove(id));
+        if (!this.snapshots.has(id)) {
+            this.update(id).catch(error => this.services.logger.error('A filter list could not be updated', error));
+        }
     }
 
     /** The text of anything in `active`. Null if the device no longer has it. */

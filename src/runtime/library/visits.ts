@@ -1,5 +1,6 @@
 import { createNanoEvents } from 'nanoevents';
 import uuid from 'react-native-uuid';
+import type { ClearReach } from '../../core/library/history';
 import { keptUrl } from '../../core/library/page';
 import { TITLE_LIMIT } from '../../core/tabs/tab';
 import type { Services } from '../../services';
@@ -69,9 +70,9 @@ export class Visits {
     }
 
     /** Clears history, along with the visits that would have been written a moment later. */
-    async clear(scope: HistoryScope): Promise<void> {
+    async clear(scope: HistoryScope, reach: ClearReach = 'device'): Promise<void> {
         await this.flush();
-        await this.history.clear(scope, this.services.clock.now());
+        await this.history.clear(scope, this.services.clock.now(), reach);
     }
 
     /** A page that the user chooses to leave was visited, however briefly. */

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type Choice, ChoiceSheet, ConfirmDialog, EmptyCard, IconButton, Screen } from '../../components';
+import { type Choice, ChoiceSheet, EmptyCard, IconButton, Screen } from '../../components';
 import { displayOrigin, readableHost } from '../../core/address/display';
 import { hostOf, siteOf } from '../../core/address/url';
 import { type HistoryEntry, TIME_RANGES, type TimeRange } from '../../core/library/history';
@@ -14,6 +14,7 @@ import { nameOf, PageRow } from '../library/PageRow';
 import { RowButton } from '../library/RowButton';
 import { SearchedList } from '../library/SearchedList';
 import { usePageChoices } from '../library/usePageChoices';
+import { ClearHistoryDialog } from '../sync/ClearHistoryDialog';
 
 type OpenDialog =
     | { kind: 'ranges' }
@@ -122,11 +123,11 @@ export function HistoryScreen(): ReactElement {
                 />
             )}
             {dialog?.kind === 'clear' && (
-                <ConfirmDialog
+                <ClearHistoryDialog
                     title={dialog.question}
                     message={t('history.clearWarning')}
                     confirmLabel={t('history.confirmClear')}
-                    onConfirm={() => attempt(clearHistory(dialog.range, dialog.site))}
+                    onConfirm={reach => attempt(clearHistory(dialog.range, reach, dialog.site))}
                     onClose={close}
                 />
             )}

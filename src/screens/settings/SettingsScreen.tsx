@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Row, Rows, Screen, Section } from '../../components';
 import { BlockingStatus } from '../blocker/BlockingStatus';
 import { AboutSection } from '../licences/AboutSection';
+import { SyncRow } from '../sync/SyncRow';
 import { UserscriptsRow } from '../userscripts/UserscriptsRow';
 import { AppearanceSection } from './AppearanceSection';
 import { GeneralSection } from './GeneralSection';
@@ -31,6 +32,7 @@ export function SettingsScreen(): ReactElement {
                         detail={t('downloads.rulesHint')}
                         onPress={() => navigation.navigate('DownloadRules')}
                     />
+                    <SyncRow />
                 </Rows>
             </Section>
             <GeneralSection />

@@ -2,10 +2,11 @@ import { createNanoEvents } from 'nanoevents';
 import * as v from 'valibot';
 import { hostOf } from '../../core/address/url';
 import { type Bookmark, positionAt } from '../../core/library/bookmark';
+import type { Arrival, Changes } from '../../core/sync/records';
 import type { Database, SqlStatement, SqlValue } from '../../services/storage';
 import { Flag, upsert, validRows } from '../rows';
 import { DROP_UNUSED_ICONS } from './siteIcons';
-import { bury, lookupColumns, matching, type Stretch, writeInBatches } from './statements';
+import { bury, buryUnedited, lookupColumns, matching, type Stretch, writeInBatches } from './statements';
 
 const BookmarkRow = v.object({
     id: v.string(),
@@ -24,6 +25,19 @@ const READ_BATCH = 300;
 const SUBTREE = `WITH RECURSIVE subtree (id) AS (
     VALUES (?) UNION SELECT bookmarks.id FROM bookmarks JOIN subtree ON parentId = subtree.id
 ) SELECT id FROM subtree`;
+
+function store({ before, after }: Arrival<Bookmark>): SqlStatement {
+    const row = { ...after, ...lookupColumns(after), isFolder: Number(after.isFolder) };
+    const columns = `(${Object.keys(row).join()})`;
+    const values = Object.values(row);
+    const slots = `(${values.map(() => '?').join()})`;
+    return before
+        ? [
+              `UPDATE OR IGNORE bookmarks SET ${columns} = ${slots} WHERE id = ? AND updatedAt = ?`,
+              [...values, before.id, before.updatedAt],
+          ]
+        : [`INSERT INTO bookmarks ${columns} VALUES ${slots} ON CONFLICT DO NOTHING`, values];
+}
 
 export class BookmarksRepository {
     readonly events = createNanoEvents<{ changed: () => void }>();
@@ -65,6 +79,13 @@ export class BookmarksRepository {
         await writeInBatches(this.database, bookmarks, bookmark => [
             upsert('bookmarks', 'id', { ...bookmark, ...lookupColumns(bookmark) }),
         ]).finally(() => this.events.emit('changed'));
+    }
+
+    /** Takes what a merge found. A bookmark that was edited or deleted in the meantime is left as it is. */
+    async receive({ arrivals, removals }: Changes<Bookmark>): Promise<void> {
+        await writeInBatches(this.database, arrivals, arrival => [store(arrival)]);
+        await writeInBatches(this.database, removals, removal => buryUnedited('bookmarks', removal));
+        await this.write(removals.length > 0 ? [DROP_UNUSED_ICONS] : []);
     }
 
     edit(id: string, page: Pick<Bookmark, 'title' | 'url'>, now: number): Promise<void> {

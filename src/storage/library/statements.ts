@@ -1,8 +1,12 @@
 import { hostOf } from '../../core/address/url';
 import { queryWords, termsOf } from '../../core/library/terms';
+import type { Removal, Stamped } from '../../core/sync/records';
 import type { Database, SqlStatement, SqlValue } from '../../services/storage';
 
 type Table = 'bookmarks' | 'history';
+
+/** The category of a tombstone. Those of history that was cleared from this device alone are never sent. */
+export type Graveyard = Table | 'historyOnDevice';
 
 /** A stretch of a long list. */
 export interface Stretch {
@@ -27,15 +31,21 @@ export function matching(table: Table, query: string, { offset, limit }: Stretch
 }
 
 /** Deletes the rows that meet a condition, and leaves a tombstone for each. */
-export function bury(table: Table, condition: string, parameters: SqlValue[], now: number): SqlStatement[] {
+export function bury(graveyard: Graveyard, condition: string, parameters: SqlValue[], now: number): SqlStatement[] {
+    const table = graveyard === 'bookmarks' ? 'bookmarks' : 'history';
     return [
         [
             `INSERT OR REPLACE INTO tombstones (category, id, updatedAt)
-             SELECT '${table}', id, max(?, updatedAt + 1) FROM ${table} WHERE ${condition}`,
+             SELECT '${graveyard}', id, max(?, updatedAt + 1) FROM ${table} WHERE ${condition}`,
             [now, ...parameters],
         ],
         [`DELETE FROM ${table} WHERE ${condition}`, parameters],
     ];
+}
+
+/** Deletes a record that another device has deleted, unless it has been edited here since it was read. */
+export function buryUnedited(table: Table, removal: Removal<Stamped>): SqlStatement[] {
+    return bury(table, 'id = ? AND updatedAt = ?', [removal.id, removal.updatedAt], removal.deletedAt);
 }
 
 /** Writes any number of records, in order, without holding the thread. Each batch is a transaction of its own. */

@@ -1,5 +1,5 @@
 import uuid from 'react-native-uuid';
-import { type HistoryEntry, startOfRange, type TimeRange } from '../../core/library/history';
+import { type ClearReach, type HistoryEntry, startOfRange, type TimeRange } from '../../core/library/history';
 import { notice } from '../notice/slice';
 import type { Thunk } from '../types';
 
@@ -12,9 +12,9 @@ export function deleteHistoryEntry(entry: HistoryEntry): Thunk<Promise<void>> {
     };
 }
 
-export function clearHistory(range: TimeRange, site?: string): Thunk<Promise<void>> {
+export function clearHistory(range: TimeRange, reach: ClearReach, site?: string): Thunk<Promise<void>> {
     return async (dispatch, _, { runtime, services, t }) => {
-        await runtime.visits.clear({ since: startOfRange(range, services.clock.now()), site });
+        await runtime.visits.clear({ since: startOfRange(range, services.clock.now()), site }, reach);
         dispatch(notice.actions.shown({ text: t('history.cleared') }));
     };
 }

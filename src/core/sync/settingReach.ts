@@ -1,0 +1,25 @@
+import type { Settings } from '../settings';
+
+/** Which settings may leave the device, in sync or in a backup. The others are not taken from a file either. */
+const SETTING_REACH: Record<keyof Settings, 'shared' | 'device'> = {
+    accent: 'shared',
+    blockingEnabled: 'shared',
+    downloadConnections: 'shared',
+    downloadFolder: 'device',
+    homePage: 'shared',
+    linkMenu: 'shared',
+    lowBatteryPct: 'shared',
+    menu: 'shared',
+    newTabSections: 'shared',
+    newTabTiles: 'shared',
+    searchTemplate: 'shared',
+    syncCategories: 'device',
+    textZoom: 'shared',
+    theme: 'shared',
+    toolbar: 'shared',
+    wifiOnly: 'shared',
+};
+
+export function isSharedSetting(key: string): key is keyof Settings {
+    return SETTING_REACH[key as keyof Settings] === 'shared';
+}

@@ -1,0 +1,44 @@
+import type { Work } from '../work';
+import { type Rules, type Stamped, visitEach } from './records';
+
+function addTo<Key, Value>(groups: Map<Key, Value[]>, key: Key, value: Value): void {
+    const group = groups.get(key) ?? [];
+    group.push(value);
+    groups.set(key, group);
+}
+
+/**
+ * Pairs records that are new to the file with records that are new to the device. Two that one device has side by side
+ * are never paired, since the user meant to have both. The content of paired folders is paired in its turn.
+ */
+export function* findTwins<Item extends Stamped>(
+    newcomers: Item[],
+    strangers: Item[],
+    rules: Rules<Item>,
+): Work<[newcomer: Item, stranger: Item][]> {
+    const parentOf = (item: Item): string | null => rules.parentOf?.(item) ?? null;
+    const placeOf = (item: Item, parentId: string | null): string => `${parentId} ${rules.identityOf(item)}`;
+
+    const unpaired = new Map<string, Item[]>();
+    yield* visitEach(strangers, item => addTo(unpaired, placeOf(item, parentOf(item)), item));
+    const contents = new Map<string | null, Item[]>();
+    yield* visitEach(newcomers, item => addTo(contents, parentOf(item), item));
+
+    const twins: [Item, Item][] = [];
+    // Each entry is a folder's newcomers, and the folder in the file where their twins would be.
+    const queue = Array.from(contents);
+    for (const [parentId, items] of queue) {
+        yield* visitEach([...items].reverse(), item => {
+            const twin = unpaired.get(placeOf(item, parentId))?.pop();
+            const content = twin && contents.get(item.id);
+            if (twin) {
+                twins.push([item, twin]);
+            }
+            if (content) {
+                queue.push([twin.id, content]);
+            }
+        });
+        yield;
+    }
+    return twins;
+}
