@@ -39,8 +39,6 @@ export interface Choices {
 interface Events {
     /** A page's offers were turned down so often that it gets to make no more. */
     silenced: () => void;
-    /** The tab was opened for a link that turned out to be a file, and has nothing to show. */
-    leftBlank: (tabId: string) => void;
 }
 
 const MOST_PER_TAB = 20;
@@ -186,8 +184,9 @@ export class DownloadOffers {
         const own = pages.get(tabId);
         const opener = own?.opening && own.current.url === BLANK_URL ? pages.get(own.opening.openerId) : undefined;
         const page = opener ?? own;
-        if (opener) {
-            this.events.emit('leftBlank', tabId);
+        if (own && opener) {
+            // It was opened for this link, and has nothing to show.
+            this.web.popups.dismiss(own);
         }
         if (!page || !this.mayOffer(page)) {
             return;

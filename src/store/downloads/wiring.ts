@@ -1,7 +1,5 @@
 import { isMadeByPage, isWanted } from '../../core/downloads/download';
 import { type Notice, notice } from '../notice/slice';
-import { attempt } from '../notice/thunks';
-import { closeTabs } from '../tabs/thunks';
 import type { Wiring } from '../types';
 import { downloadActivity, downloadList, downloadOffers } from './slice';
 import { openDownload } from './thunks';
@@ -59,7 +57,6 @@ export function wireDownloads(wiring: Wiring): void {
     downloadList.follow(runtime.downloads.all, dispatch);
     downloadActivity.follow(runtime.downloads.activity, dispatch);
     downloadOffers.follow(runtime.downloadOffers.all, dispatch);
-    runtime.downloadOffers.events.on('leftBlank', tabId => dispatch(attempt(closeTabs([tabId]))));
     announce(wiring);
     holdInBackground(wiring);
 }
