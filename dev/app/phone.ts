@@ -4,6 +4,7 @@ import type { Connection } from '../../src/services/network';
 import type { SystemPermission } from '../../src/services/permissions';
 import type { Battery } from '../../src/services/power';
 import type { Handover } from '../../src/services/shell';
+import type { Utterance } from '../../src/services/speech';
 import type { Unsubscribe } from '../../src/services/subscription';
 
 export interface Conditions {
@@ -27,6 +28,10 @@ export interface Conditions {
     /** The address of the picture that is held up to the camera, if any. */
     cameraSubject: string;
     isCameraBusy: boolean;
+    hasVoices: boolean;
+    /** Whether an utterance lasts until it is finished from the panel. */
+    holdsSpeech: boolean;
+    utterance: Utterance | null;
     deniedPermissions: SystemPermission[];
     /** The last thing that the app asked the operating system to show. */
     systemShows: string;
@@ -51,6 +56,9 @@ export class Phone {
         keyboardLearns: true,
         cameraSubject: '',
         isCameraBusy: false,
+        hasVoices: true,
+        holdsSpeech: false,
+        utterance: null,
         deniedPermissions: [],
         systemShows: '',
     });

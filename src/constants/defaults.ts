@@ -55,6 +55,10 @@ export const DEFAULTS: Defaults = {
         downloadConnections: 4,
         wifiOnly: false,
         lowBatteryPct: 15,
+        readerTheme: 'app',
+        readerFace: 'serif',
+        readerSize: 18,
+        speechSpeed: 1,
     },
     lists: Object.values(LIST_CATALOGUE).filter(list => list.enabled),
 };

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { DOWNLOAD_SETTINGS } from './downloads/rules';
+import { READER_SETTINGS } from './reader/settings';
 import { CATEGORIES } from './sync/records';
 
 export const THEME_MODES = ['system', 'light', 'dark'] as const;
@@ -34,6 +35,7 @@ export const SettingsSchema = v.object({
     syncCategories: v.array(v.picklist(CATEGORIES)),
     blockingEnabled: v.boolean(),
     ...DOWNLOAD_SETTINGS,
+    ...READER_SETTINGS,
 });
 
 export type Settings = v.InferOutput<typeof SettingsSchema>;

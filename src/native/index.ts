@@ -13,6 +13,7 @@ import { secrets } from './secrets';
 import { sharing } from './sharing';
 import { shell } from './shell';
 import NativeCrypto from './specs/NativeWinnowCrypto';
+import { speech } from './speech';
 import { createKeyValues, sql } from './storage';
 import { clock, scheduler } from './time';
 import { webView } from './webView';
@@ -36,6 +37,7 @@ export function createPhoneServices(googleClientIds: GoogleClientIds): Services 
         secrets,
         sharing,
         shell,
+        speech,
         sql,
         webView,
     };

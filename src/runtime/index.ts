@@ -20,6 +20,8 @@ import { Visits } from './library/visits';
 import { createWeb, type Web } from './pages';
 import { createPageTools, type PageTools } from './pageTools';
 import { Prompts } from './prompts';
+import { Narrator } from './reader/narrator';
+import { Reader } from './reader/reader';
 import { LiveSettings } from './settings';
 import { Sites } from './sites';
 import { Sync } from './sync/sync';
@@ -39,9 +41,11 @@ export interface Runtime extends Downloading {
     customRules: CustomRules;
     keepsakes: Keepsakes;
     lists: FilterLists;
+    narrator: Narrator;
     pageTools: PageTools;
     picker: ElementPicker;
     prompts: Prompts;
+    reader: Reader;
     reports: Reports;
     settings: LiveSettings;
     siteIcons: SiteIcons;
@@ -109,9 +113,11 @@ export function createRuntime(services: Services, storage: Storage, defaults: De
         customRules,
         keepsakes: new Keepsakes(web, storage.tabs),
         lists,
+        narrator: new Narrator(services.speech, settings, web.pages),
         pageTools: createPageTools({ web, prompts, settings, sites, services }),
         picker: new ElementPicker(web),
         prompts,
+        reader: new Reader(web, services),
         reports,
         settings,
         siteIcons: new SiteIcons(storage, blocker, services),

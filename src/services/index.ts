@@ -13,6 +13,7 @@ import type { Power } from './power';
 import type { Secrets } from './secrets';
 import type { Sharing } from './sharing';
 import type { Shell } from './shell';
+import type { Speech } from './speech';
 import type { KeyValues, Sql } from './storage';
 import type { WebView } from './webView';
 
@@ -35,6 +36,7 @@ export interface Services {
     secrets: Secrets;
     sharing: Sharing;
     shell: Shell;
+    speech: Speech;
     sql: Sql;
     webView: WebView;
 }

@@ -7,6 +7,7 @@ import { overlay } from './overlay/slice';
 import { pages, prompts, views } from './pages/slice';
 import { connections, pageSearch } from './pageTools/slice';
 import { picking } from './picker/slice';
+import { narration } from './reader/slice';
 import { settings, sites } from './settings/slice';
 import { sync } from './sync/slice';
 import { tabGroups, tabs } from './tabs/slice';
@@ -17,6 +18,7 @@ export const reducer = combineReducers({
     connections: connections.reducer,
     downloads,
     launch: launch.reducer,
+    narration: narration.reducer,
     notice: notice.reducer,
     overlay: overlay.reducer,
     pages: pages.reducer,

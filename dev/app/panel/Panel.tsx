@@ -6,6 +6,7 @@ import { GoogleGroup } from './GoogleGroup';
 import type { PanelProps } from './Group';
 import { PowerGroup } from './PowerGroup';
 import { SitesGroup } from './SitesGroup';
+import { SpeechGroup } from './SpeechGroup';
 import { SystemGroup } from './SystemGroup';
 
 /** The controls for what a phone would supply. */
@@ -19,6 +20,7 @@ export function Panel(props: PanelProps): ReactElement {
             <ClockGroup {...props} />
             <SystemGroup {...props} />
             <CameraGroup {...props} />
+            <SpeechGroup {...props} />
         </aside>
     );
 }

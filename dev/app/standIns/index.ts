@@ -8,6 +8,7 @@ import { createGoogle } from './google';
 import { createHostServices } from './hostServices';
 import { logger } from './logger';
 import { createPhoneServices } from './phoneServices';
+import { createSpeech } from './speech';
 import { createWebView } from './webView';
 
 export function createStandIns(link: HostLink, phone: Phone): Services {
@@ -22,6 +23,7 @@ export function createStandIns(link: HostLink, phone: Phone): Services {
         documents,
         google: createGoogle(hostServices.http, phone.lacks),
         logger,
+        speech: createSpeech(phone),
         webView: createWebView(link, phone.lacks),
     };
 }

@@ -9,6 +9,7 @@ import { licences } from './licences';
 import { pageTools } from './pageTools';
 import { permissions } from './permissions';
 import { picker } from './picker';
+import { reader } from './reader';
 import { scanner } from './scanner';
 import { settings } from './settings';
 import { sync } from './sync';
@@ -30,6 +31,7 @@ export const en = {
     pageTools,
     permissions,
     picker,
+    reader,
     scanner,
     settings,
     sync,

@@ -1,0 +1,71 @@
+/** What an element says of itself, by its tag, its ARIA role and the words of its class and id. */
+export type Role = 'body' | 'byline' | 'caption' | 'clutter' | 'comments' | null;
+
+function anyWord(words: string): RegExp {
+    return new RegExp(`(?:^|[^a-z])(?:${words.trim().split(/\s+/).join('|')})s?(?![a-z])`);
+}
+
+const COMMENTS = anyWord('comment commentlist disqus respond replies discussion');
+const CAPTION = anyWord('[a-z]*caption credit cutline');
+const BYLINE = anyWord('byline author');
+const CLUTTER = anyWord(`
+    ad advert[a-z]* adsense sponsor[a-z]* promo[a-z]* banner cta
+    shar(?:e|ing)[a-z]* social[a-z]* follow like rating vote print toolbar tool
+    related[a-z]* recommend[a-z]* recirc[a-z]* popular trending teaser read-?(?:more|next|also) more-(?:on|from|stories)
+    newsletter subscri(?:be|ption) sign-?up login donat(?:e|ion)
+    nav navbar navigation menu breadcrumb pagination pager toc editsection
+    sidebar aside rail footer masthead
+    cookie consent modal popup overlay tooltip
+    meta metadata date timestamp tag categories bio copyright disclaimer disclosure
+    gallery slideshow carousel player noprint nocontent`);
+const BODY = /(?:article|entry|post|story|news|blog)[-_]{0,2}(?:body|content|text)(?![-_a-z])/;
+/** Names that tell of a state or a subject, such as `has-sidebar` and `tag-social`, and not of what the element is. */
+const QUALIFIERS = /(?:^|\s)(?:tag|category|topic|format)-\S+|(?:^|[\s_-])(?:has|with|without|no|is)[-_]\S+/g;
+const UNSEEN = /sr-only|screen-?reader|visually-?hidden/i;
+
+const CLUTTER_TAGS = new Set(['nav', 'aside', 'footer', 'header', 'form', 'dialog', 'menu', 'label']);
+const CLUTTER_ROLES = /navigation|complementary|contentinfo|banner|dialog|menu|search|toolbar|tablist/;
+
+function roleByName(names: string): Role {
+    const words = names
+        .replace(/([a-z])(?=[A-Z])/g, '$1-')
+        .toLowerCase()
+        .replace(QUALIFIERS, ' ');
+    if (COMMENTS.test(words)) {
+        return 'comments';
+    }
+    if (BODY.test(words)) {
+        return 'body';
+    }
+    if (CAPTION.test(words)) {
+        return 'caption';
+    }
+    return BYLINE.test(words) ? 'byline' : CLUTTER.test(words) ? 'clutter' : null;
+}
+
+/** Pages repeat their class names, so each is judged once. */
+export function createRoleReader(): (element: Element, tag: string) => Role {
+    const known = new Map<string, Role>();
+    return (element, tag) => {
+        if (tag === 'figcaption') {
+            return 'caption';
+        }
+        const read = (attribute: string): string => element.getAttribute(attribute) ?? '';
+        // The id of a heading or a section is often made from its own words.
+        const id = /^(h\d|section)$/.test(tag) && read('id') !== 'comments' ? '' : read('id');
+        const names = `${read('class')} ${id} ${read('itemprop')}`;
+        if (!known.has(names)) {
+            known.set(names, roleByName(names));
+        }
+        const isClutter = CLUTTER_TAGS.has(tag) || CLUTTER_ROLES.test(read('role')) || read('aria-hidden') === 'true';
+        return known.get(names) ?? (isClutter ? 'clutter' : null);
+    };
+}
+
+export function isForScreenReaders(element: Element): boolean {
+    return UNSEEN.test(element.getAttribute('class') ?? '');
+}
+
+export function isAside(role: Role): boolean {
+    return role !== null && role !== 'body';
+}

@@ -1,0 +1,96 @@
+import { textOf } from '../../core/reader/article';
+import { isWithin, proseOf } from './findBody';
+import type { Box, Outline, Piece } from './outline';
+import { isAside, type Role } from './roles';
+
+const SENTENCE_END = /[.!?…。！？؟।]["'”’»)」』]*$/;
+
+function isHeading({ block }: Piece): boolean {
+    return block.kind === 'heading' || block.kind === 'subheading';
+}
+
+export function isLink({ weight, linkWeight }: Piece): boolean {
+    return linkWeight > weight * 0.7;
+}
+
+/** Running totals, from which the sum over any box is one subtraction. */
+function summed(pieces: Piece[], measure: (piece: Piece) => number): (box: Box) => number {
+    const totals = [0];
+    pieces.forEach((piece, index) => totals.push(totals[index] + measure(piece)));
+    return box => totals[box.end] - totals[box.start];
+}
+
+/** What each box inside the body is, going by its own role and content and by the boxes around it. */
+function judgeBoxes({ pieces, boxes }: Outline, body: Box): Map<Box | null, Role> {
+    const prose = summed(pieces, piece => Math.max(0, proseOf(piece)));
+    const weight = summed(pieces, piece => piece.weight);
+    const linkWeight = summed(pieces, piece => piece.linkWeight);
+    const pictures = summed(pieces, piece => Number(piece.block.kind === 'image'));
+
+    function judge(box: Box): Role {
+        if (prose(box) > prose(body) / 2) {
+            return null;
+        }
+        if (isAside(box.role)) {
+            return box.isQuoted && box.tag === 'footer' ? null : box.role;
+        }
+        if (box.tag === 'figure' && pictures(box) > 0) {
+            return 'caption';
+        }
+        const isList = box.end - box.start > 1 && !box.isQuoted && box.tag !== 'p' && box.tag !== 'table';
+        return isList && linkWeight(box) > weight(box) * 0.6 ? 'clutter' : null;
+    }
+
+    const roles = new Map<Box | null, Role>();
+    for (const box of boxes.filter(inner => isWithin(inner, body)).reverse()) {
+        const outer = roles.get(box.parent) ?? null;
+        roles.set(box, outer === null || outer === 'caption' ? (judge(box) ?? outer) : outer);
+    }
+    return roles;
+}
+
+/** A line that only points to another page: "Read more: …", or a headline that is a link. */
+function isPointer(piece: Piece): boolean {
+    const { block, box } = piece;
+    if (!('spans' in block) || box.isQuoted || !isLink(piece)) {
+        return false;
+    }
+    const here = `${location.href.split('#')[0]}#`;
+    const isOwnAnchor = isHeading(piece) && block.spans.some(({ href }) => href?.startsWith(here));
+    return !isOwnAnchor && box.depth === 0 && !/https?:\/\/|www\./.test(textOf(block));
+}
+
+function isSubstance(piece: Piece): boolean {
+    const { block, box, weight } = piece;
+    if (block.kind !== 'paragraph') {
+        return block.kind === 'table' || block.kind === 'code';
+    }
+    return box.isQuoted || box.depth > 0 || weight > 80 || box.tag === 'p' || SENTENCE_END.test(textOf(block));
+}
+
+/** Drops the labels and dates before the first real paragraph, and the headings left over after the last. */
+function trim(pieces: Piece[]): Piece[] {
+    const substance = pieces.map(isSubstance);
+    const [first, last] = [substance.indexOf(true), substance.lastIndexOf(true)];
+    return pieces.filter(
+        (piece, index) => textOf(piece.block) === '' || (index <= last && (index >= first || isHeading(piece))),
+    );
+}
+
+/** The body's pieces, less the adverts, buttons and pointers to other pages that stand among them. */
+export function winnow(outline: Outline, body: Box, headline: Piece | undefined): Piece[] {
+    const roles = judgeBoxes(outline, body);
+    const kept: Piece[] = [];
+    for (const piece of outline.pieces.slice(body.start, body.end)) {
+        const { block } = piece;
+        const role = roles.get(piece.box) ?? piece.role;
+        if (role === 'caption' && 'spans' in block) {
+            if (kept[kept.length - 1]?.block.kind === 'image') {
+                kept.push({ ...piece, block: { kind: 'caption', spans: block.spans } });
+            }
+        } else if ((role === null || role === 'caption') && piece !== headline && !isPointer(piece)) {
+            kept.push(piece);
+        }
+    }
+    return trim(kept);
+}
