@@ -18,6 +18,8 @@ function PageView({ tabId, profile, popupId, visible }: PageViewProps): ReactEle
             allowsInlineMediaPlayback
             allowsPictureInPictureMediaPlayback
             allowsAirPlayForMediaPlayback
+            // Left on, each view puts back the status bar's style of its own first moment whenever a window appears.
+            autoManageStatusBarEnabled={false}
             dataDetectorTypes="none"
             geolocationEnabled
             javaScriptCanOpenWindowsAutomatically
