@@ -80,7 +80,7 @@ export class Engine {
         browser.on('Target.detachedFromTarget', ({ targetId }) =>
             this.tabs()
                 .find(tab => tab.targetId === targetId)
-                ?.notify('closeRequested', {}),
+                ?.loads.reportClosing(),
         );
         browser.on('Browser.downloadWillBegin', async ({ frameId, url }) =>
             (await this.ownerOf(frameId)).tab?.loads.reportDownload(url),

@@ -26,6 +26,7 @@ export class Loads {
     /** Android asks no question about a load that the app began, a reload or a step through history. */
     private skipsQuestion = false;
     private isLoading = false;
+    private hasShownPage = false;
     private lastError = '';
     private lastResponse: Protocol.Network.Response | null = null;
     /** Chromium starts a page with a blank entry in its history, and a web view does not. */
@@ -115,6 +116,14 @@ export class Loads {
         return true;
     }
 
+    /** Chromium closes a pop-up that turns out to be a download, at times before it has told of the download. */
+    reportClosing(): void {
+        if (this.lastResponse && !this.hasShownPage) {
+            this.reportDownload(this.lastResponse.url);
+        }
+        this.tab.notify('closeRequested', {});
+    }
+
     reportDownload(url: string): void {
         const response = this.lastResponse?.url === url ? this.lastResponse : null;
         const header = (wanted: string): string | undefined =>
@@ -148,6 +157,7 @@ export class Loads {
     }
 
     private reportCommit({ url, urlFragment = '', unreachableUrl }: Protocol.Page.Frame): void {
+        this.hasShownPage ||= url !== 'about:blank';
         if (this.isRestoring) {
             return;
         }
