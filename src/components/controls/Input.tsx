@@ -1,5 +1,5 @@
-import type { ReactElement, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { type ReactElement, type Ref, useImperativeHandle, useRef } from 'react';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { DeviceContext } from '../../context/DeviceContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useProvided } from '../../context/useProvided';
@@ -14,12 +14,15 @@ export interface InputProps extends TextInputProps {
 }
 
 /** A bare text input in the theme's colours. */
-export function Input({ label, content = 'words', style, onFocus, ...rest }: InputProps): ReactElement {
+export function Input({ label, content = 'words', style, onFocus, ref, ...rest }: InputProps): ReactElement {
     const theme = useTheme();
     const device = useProvided(DeviceContext);
+    const input = useRef<TextInput>(null);
     const isWords = content === 'words';
+    useImperativeHandle(ref, () => input.current as TextInput, []);
     return (
         <TextInput
+            ref={input}
             aria-label={label}
             autoCapitalize={isWords ? 'sentences' : 'none'}
             autoCorrect={isWords && !theme.isPrivate}
@@ -28,9 +31,15 @@ export function Input({ label, content = 'words', style, onFocus, ...rest }: Inp
             keyboardAppearance={theme.scheme}
             placeholderTextColor={theme.muted}
             cursorColor={theme.accent}
+            // On iOS this is what colours the cursor. On Android it would hide the selected text.
+            selectionColor={Platform.select({ ios: theme.accent })}
             disableFullscreenUI
             onFocus={event => {
                 device.setKeyboardLearning(!theme.isPrivate);
+                // iOS heeds `selectTextOnFocus` for `focus()`, but not for `autoFocus`.
+                if (Platform.OS === 'ios' && rest.selectTextOnFocus) {
+                    input.current?.setSelection(0, rest.value?.length ?? 0);
+                }
                 onFocus?.(event);
             }}
             {...rest}

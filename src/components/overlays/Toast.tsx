@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
@@ -18,6 +18,12 @@ const CLEAR_OF_TOOLBAR = 68;
 /** A passing message at the foot of the screen. */
 export function Toast({ text, action }: ToastProps): ReactElement {
     const bottom = useSafeAreaInsets().bottom + CLEAR_OF_TOOLBAR;
+    useEffect(() => {
+        // VoiceOver has no live regions.
+        if (Platform.OS === 'ios') {
+            AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
+        }
+    }, [text]);
     return (
         <Animated.View entering={FadeIn.duration(DURATION.change)} style={[styles.place, { bottom }]}>
             <Card role="alert" aria-live="polite" style={[styles.toast, { backgroundColor: useTheme().raised }]}>
