@@ -2,6 +2,7 @@ import { colord, extend } from 'colord';
 import a11y from 'colord/plugins/a11y';
 import { ACCENTS } from '../src/core/settings';
 import { createTheme, INCOGNITO_THEME, tint } from '../src/theme/palette';
+import { SEPIA_THEME } from '../src/theme/sepia';
 
 extend([a11y]);
 
@@ -14,7 +15,9 @@ const CHOSEN_THEMES = ['light', 'dark'].flatMap(scheme =>
     ACCENTS.map(accent => [`${scheme} with ${accent}`, createTheme(scheme, accent)]),
 );
 
-test.each([...CHOSEN_THEMES, ['incognito', INCOGNITO_THEME]])('%s keeps all text at 4.5:1', (_, theme) => {
+const FIXED_THEMES = Object.entries({ incognito: INCOGNITO_THEME, sepia: SEPIA_THEME });
+
+test.each([...CHOSEN_THEMES, ...FIXED_THEMES])('%s keeps all text at 4.5:1', (_, theme) => {
     const tinted = ['accent', 'danger', 'warning', 'success'];
     const pairs = [
         ['onAccent', theme.accent],

@@ -68,6 +68,8 @@ import Settings from 'lucide-react-native/icons/settings';
 import Share2 from 'lucide-react-native/icons/share-2';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
+import SkipBack from 'lucide-react-native/icons/skip-back';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -160,6 +162,8 @@ export const ICONS = {
     shield: ShieldCheck,
     shieldOff: ShieldOff,
     shortcuts: LayoutGrid,
+    skipBack: SkipBack,
+    skipForward: SkipForward,
     sliders: SlidersHorizontal,
     speak: Volume2,
     split: Rows2,

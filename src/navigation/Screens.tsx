@@ -18,6 +18,7 @@ import { DownloadsScreen } from '../screens/downloads/DownloadsScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { LicenceScreen } from '../screens/licences/LicenceScreen';
 import { LicencesScreen } from '../screens/licences/LicencesScreen';
+import { ReaderScreen } from '../screens/reader/ReaderScreen';
 import type { Routes } from '../screens/routes';
 import { ScannerScreen } from '../screens/scanner/ScannerScreen';
 import { SearchEngineScreen } from '../screens/settings/SearchEngineScreen';
@@ -52,6 +53,7 @@ export function Screens(): ReactElement {
             <Stack.Screen name="ListCatalogue" getComponent={() => ListCatalogueScreen} />
             <Stack.Screen name="MoveBookmark" getComponent={() => MoveBookmarkScreen} />
             <Stack.Screen name="NewTabEditor" getComponent={() => NewTabEditorScreen} />
+            <Stack.Screen name="Reader" getComponent={() => ReaderScreen} />
             <Stack.Screen name="Requests" getComponent={() => RequestsScreen} />
             <Stack.Screen name="Scanner" getComponent={() => ScannerScreen} />
             <Stack.Screen name="Script" getComponent={() => ScriptScreen} />

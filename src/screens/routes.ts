@@ -17,6 +17,7 @@ export type Routes = {
     ListCatalogue: undefined;
     MoveBookmark: { id: string };
     NewTabEditor: undefined;
+    Reader: { tabId: string; aloud: boolean };
     Requests: undefined;
     Scanner: undefined;
     Script: { scriptId: string };

@@ -62,8 +62,11 @@ export interface Place {
 
 /** What the app asks of the reader script: to show a place, or without one, for the extract. */
 export interface ReaderRequest {
-    ticket: string;
     place?: Place;
+}
+
+export interface PictureRequest {
+    src: string;
 }
 
 export const LIMITS = {

@@ -15,6 +15,8 @@ export const browser = {
         split: 'Split',
         share: 'Share',
         desktop: 'Desktop site',
+        reader: 'Reader',
+        readAloud: 'Read aloud',
         find: 'Find',
         textSize: 'Text size',
         scan: 'Scan QR',

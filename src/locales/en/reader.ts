@@ -4,6 +4,7 @@ export const reader = {
     minutes: '{{minutes}} min read',
     cut: 'This article is too long to show whole. The rest is on the page.',
     picture: 'Picture',
+    pictureMissing: 'This picture did not load.',
     unreadable: {
         title: "This page can't be shown in reader mode.",
         hint: 'No article was found on it. If it was still loading, try again.',
@@ -13,8 +14,6 @@ export const reader = {
     look: {
         title: 'Text and theme',
         size: 'Font size',
-        smaller: 'Smaller text',
-        larger: 'Larger text',
         face: 'Font',
         faces: { serif: 'Serif', sans: 'Sans serif' },
         theme: 'Theme',

@@ -1,6 +1,7 @@
 import { type ImageBlock, LIMITS, textOf } from '../../core/reader/article';
 import { webAddress } from './images';
 import type { Box, Outline, Piece } from './outline';
+import { isHeading } from './winnow';
 
 const LONGEST_BYLINE = 100;
 
@@ -19,7 +20,7 @@ function lettersOf(text: string): string {
 /** The heading that the page's title repeats, or else its only top heading. */
 export function findHeadline({ pieces }: Outline): Piece | undefined {
     const titles = [meta('og:title'), document.title].map(lettersOf);
-    const headings = pieces.filter(({ block }) => block.kind === 'heading' || block.kind === 'subheading');
+    const headings = pieces.filter(isHeading);
     const repeated = headings.filter(({ block }) => {
         const letters = lettersOf(textOf(block));
         return titles.some(title => title.includes(letters) && letters.length > title.length / 3);

@@ -1,8 +1,8 @@
 import type { Extract } from '../../core/reader/article';
 import { bylineOf, findHeadline, leadImageOf, titleOf } from './credits';
-import { findBody, proseOf } from './findBody';
+import { findBody, isLink, proseOf } from './findBody';
 import { type Box, Outline, type Piece } from './outline';
-import { isLink, winnow } from './winnow';
+import { winnow } from './winnow';
 
 interface Reading {
     outline: Outline;

@@ -3,14 +3,21 @@ import { isAside } from './roles';
 
 /** Lines shorter than this are labels as often as not. */
 const LABEL_WEIGHT = 25;
+export const SENTENCE_WEIGHT = 80;
 /** How much of a container's prose counts for the container around it. */
 const FADE = 0.6;
 const FLOWING = /^(p|ul|ol|li|dl|dd|blockquote|pre|tbody|tr)$/;
 
+/** Whether a piece is little but links. A paragraph that is rich in them has words of its own too. */
+export function isLink({ weight, linkWeight }: Piece): boolean {
+    return linkWeight > weight * 0.7 && weight - linkWeight < SENTENCE_WEIGHT;
+}
+
 /** How much a piece speaks for its surroundings being an article, or against. */
-export function proseOf({ weight, linkWeight, role, block }: Piece): number {
-    if (linkWeight > weight * 0.7) {
-        return -Math.min(weight, 80) / 2;
+export function proseOf(piece: Piece): number {
+    const { weight, linkWeight, role, block } = piece;
+    if (isLink(piece)) {
+        return -Math.min(weight, SENTENCE_WEIGHT) / 2;
     }
     const prose = role ? 0 : Math.max(0, weight - linkWeight - LABEL_WEIGHT);
     return block.kind === 'paragraph' ? prose : prose / 2;

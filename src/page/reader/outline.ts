@@ -61,6 +61,12 @@ function isField(element: Element, tag: string): boolean {
     );
 }
 
+/** A text's lines, where the page's style has it keep them. */
+function linesOf({ data }: Text, { kind, element }: Box): string[] {
+    const mayKeepThem = kind !== 'code' && data.trim().includes('\n');
+    return mayKeepThem && getComputedStyle(element).whiteSpace.startsWith('pre') ? data.split('\n') : [data];
+}
+
 function styleWithin(element: Element, tag: string, outer: Style): Style {
     if (tag === 'a' && element.hasAttribute('href')) {
         return { ...outer, href: webAddress((element as HTMLAnchorElement).href) };
@@ -82,8 +88,10 @@ export class Outline {
     private characters = 0;
     private nesting = 0;
 
-    constructor(body: Element) {
-        this.readBox(body, 'body', null, null, {});
+    constructor(body: HTMLElement) {
+        if (!body.isContentEditable) {
+            this.readBox(body, 'body', null, null, {});
+        }
     }
 
     private readBox(element: Element, tag: string, role: Role, parent: Box | null, style: Style): void {
@@ -138,7 +146,12 @@ export class Outline {
 
     private readNode(node: Node, box: Box, style: Style, role: Role): void {
         if (node.nodeType === Node.TEXT_NODE) {
-            this.readText(node as Text, box, style, role);
+            linesOf(node as Text, box).forEach((line, index) => {
+                if (index > 0) {
+                    this.readBreak(box);
+                }
+                this.readText(node, line, box, style, role);
+            });
         } else if (node.nodeType === Node.ELEMENT_NODE && this.nesting < NESTING_LIMIT) {
             this.isCut ||= ++this.elements > ELEMENT_LIMIT;
             this.readElement(node as Element, box, style, role);
@@ -156,12 +169,13 @@ export class Outline {
             return;
         }
         if (tag === 'br') {
-            return this.run?.endsLine && box.kind !== 'code' ? this.endRun(box) : this.breakLine();
+            return this.readBreak(box);
         }
-        const isInline = display === 'inline' || (/^(inline|contents|ruby|math)/.test(display) && !BLOCKS.has(tag));
-        if (box.kind === 'code' || display.endsWith(' math')) {
+        const isInline = display === 'inline' || (/inline|contents|ruby|math/.test(display) && !BLOCKS.has(tag));
+        if (box.kind === 'code') {
+            // Highlighters give each line an element, and name their spans `comment` and the like.
             this.readChildren(element, tag, box, outer, null);
-            return isInline || box.kind !== 'code' || this.run?.endsLine ? undefined : this.breakLine();
+            return isInline || this.run?.endsLine ? undefined : this.readBreak(box);
         }
         const role = this.roleOf(element, tag);
         const style = styleWithin(element, tag, outer);
@@ -175,9 +189,9 @@ export class Outline {
         }
     }
 
-    private readText(node: Text, box: Box, style: Style, role: Role): void {
+    private readText(node: Node, data: string, box: Box, style: Style, role: Role): void {
         const isCode = box.kind === 'code';
-        const whole = isCode ? node.data : node.data.replace(/\s+/g, ' ');
+        const whole = isCode ? data : data.replace(/\s+/g, ' ');
         for (const stretch of whole.length > 4000 ? (whole.match(STRETCH) ?? []) : [whole]) {
             const text = isCode || (this.run && !this.isAfterSpace) ? stretch : stretch.trimStart();
             if (text !== '' && !this.isCut) {
@@ -201,7 +215,11 @@ export class Outline {
         }
     }
 
-    private breakLine(): void {
+    /** Two breaks in a row end a paragraph. */
+    private readBreak(box: Box): void {
+        if (this.run?.endsLine && box.kind !== 'code') {
+            this.endRun(box);
+        }
         this.run?.breakLine();
         this.isAfterSpace = true;
     }

@@ -1,16 +1,14 @@
 import { textOf } from '../../core/reader/article';
-import { isWithin, proseOf } from './findBody';
+import { isLink, isWithin, proseOf, SENTENCE_WEIGHT } from './findBody';
 import type { Box, Outline, Piece } from './outline';
 import { isAside, type Role } from './roles';
 
 const SENTENCE_END = /[.!?…。！？؟।]["'”’»)」』]*$/;
+const ADVERT_LABEL =
+    /^[\s–—-]*(ad|advert|advertisement|sponsored|anzeige|werbung|publicidade?|publicité|pubblicità|реклама|广告|広告)[\s:–—-]*$/i;
 
-function isHeading({ block }: Piece): boolean {
+export function isHeading({ block }: Piece): boolean {
     return block.kind === 'heading' || block.kind === 'subheading';
-}
-
-export function isLink({ weight, linkWeight }: Piece): boolean {
-    return linkWeight > weight * 0.7;
 }
 
 /** Running totals, from which the sum over any box is one subtraction. */
@@ -57,7 +55,11 @@ function isPointer(piece: Piece): boolean {
     }
     const here = `${location.href.split('#')[0]}#`;
     const isOwnAnchor = isHeading(piece) && block.spans.some(({ href }) => href?.startsWith(here));
-    return !isOwnAnchor && box.depth === 0 && !/https?:\/\/|www\./.test(textOf(block));
+    return !isOwnAnchor && (box.depth === 0 || isHeading(piece)) && !/https?:\/\/|www\./.test(textOf(block));
+}
+
+function isStray(piece: Piece): boolean {
+    return isPointer(piece) || (piece.weight < SENTENCE_WEIGHT && ADVERT_LABEL.test(textOf(piece.block)));
 }
 
 function isSubstance(piece: Piece): boolean {
@@ -65,13 +67,21 @@ function isSubstance(piece: Piece): boolean {
     if (block.kind !== 'paragraph') {
         return block.kind === 'table' || block.kind === 'code';
     }
-    return box.isQuoted || box.depth > 0 || weight > 80 || box.tag === 'p' || SENTENCE_END.test(textOf(block));
+    return (
+        box.isQuoted || box.depth > 0 || weight > SENTENCE_WEIGHT || box.tag === 'p' || SENTENCE_END.test(textOf(block))
+    );
 }
 
-/** Drops the labels and dates before the first real paragraph, and the headings left over after the last. */
+/** Publishers sign off in italics: "Follow us on …". */
+function isSignOff({ block, box, linkWeight }: Piece): boolean {
+    const isItalic = 'spans' in block && block.spans.every(({ italic, text }) => italic || text.length < 3);
+    return isItalic && linkWeight > 0 && !box.isQuoted;
+}
+
+/** Drops the labels and dates before the first real paragraph, and the headings and sign-offs after the last. */
 function trim(pieces: Piece[]): Piece[] {
-    const substance = pieces.map(isSubstance);
-    const [first, last] = [substance.indexOf(true), substance.lastIndexOf(true)];
+    const first = pieces.findIndex(isSubstance);
+    const last = pieces.map(piece => isSubstance(piece) && !isSignOff(piece)).lastIndexOf(true);
     return pieces.filter(
         (piece, index) => textOf(piece.block) === '' || (index <= last && (index >= first || isHeading(piece))),
     );
@@ -84,12 +94,15 @@ export function winnow(outline: Outline, body: Box, headline: Piece | undefined)
     for (const piece of outline.pieces.slice(body.start, body.end)) {
         const { block } = piece;
         const role = roles.get(piece.box) ?? piece.role;
-        if (role === 'caption' && 'spans' in block) {
-            if (kept[kept.length - 1]?.block.kind === 'image') {
-                kept.push({ ...piece, block: { kind: 'caption', spans: block.spans } });
-            }
-        } else if ((role === null || role === 'caption') && piece !== headline && !isPointer(piece)) {
+        const before = kept[kept.length - 1];
+        const isUnderPicture = before?.block.kind === 'image';
+        if ((role !== null && role !== 'caption') || piece === headline || isStray(piece)) {
+            continue;
+        }
+        if (block.kind !== 'paragraph' || (role === null && (!isUnderPicture || isSubstance(piece)))) {
             kept.push(piece);
+        } else if (isUnderPicture) {
+            kept.push({ ...piece, block: { kind: 'caption', spans: block.spans } });
         }
     }
     return trim(kept);

@@ -1,11 +1,11 @@
 import { createNanoEvents } from 'nanoevents';
-import { hostOf, isLocalHost } from '../../core/address/url';
+import { hostOf } from '../../core/address/url';
 import type { Services } from '../../services';
 import type { Storage } from '../../storage';
-import type { Blocker } from '../blocker/blocker';
 import type { LivePage } from '../pages/livePage';
-import { fetchIcon } from './fetchIcon';
+import { fetchPicture, mayFetchPicture, type PictureJudge } from '../pictures';
 
+const BYTE_LIMIT = 128 * 1024;
 const FRESH_MS = 7 * 24 * 3_600_000;
 const RETRY_MS = 10 * 60_000;
 const HOSTS_IN_MEMORY = 200;
@@ -26,7 +26,7 @@ export class SiteIcons {
 
     constructor(
         private readonly storage: Pick<Storage, 'siteIcons' | 'history'>,
-        private readonly blocker: Pick<Blocker, 'isOnFor' | 'engine'>,
+        private readonly blocker: PictureJudge,
         private readonly services: Pick<Services, 'http' | 'clock'>,
     ) {
         storage.history.events.on('erased', () => {
@@ -59,21 +59,14 @@ export class SiteIcons {
         }
         remember(this.triedAt, host, clock.sinceBoot());
         const beforeHop = (hop: string): Promise<Record<string, string>> =>
-            this.mayRequest(hop, origin) ? Promise.resolve({}) : Promise.reject(new Error('The icon is blocked'));
-        const icon = await fetchIcon(http, { url, beforeHop }).catch(() => null);
+            mayFetchPicture(this.blocker, hop, origin, false)
+                ? Promise.resolve({})
+                : Promise.reject(new Error('The icon is blocked'));
+        const icon = await fetchPicture(http, { url, beforeHop }, BYTE_LIMIT).catch(() => null);
         if (icon !== null) {
             await this.storage.siteIcons.save(host, icon, clock.now());
             this.loaded.delete(host);
             this.events.emit('changed');
         }
-    }
-
-    /** A page gets nothing through the app that the web view would refuse it. */
-    private mayRequest(url: string, origin: string): boolean {
-        const stepsDown = origin.startsWith('https:') && !url.startsWith('https:');
-        const reachesInside = isLocalHost(hostOf(url)) && !isLocalHost(hostOf(origin));
-        const verdict =
-            this.blocker.isOnFor(origin, false) && this.blocker.engine.value.match(url, `${origin}/`, 'image');
-        return !stepsDown && !reachesInside && !(verdict && verdict.blocked);
     }
 }

@@ -1,12 +1,21 @@
 import uuid from 'react-native-uuid';
 import * as v from 'valibot';
 import { withInput } from '../../core/bridge';
-import { type Article, type PageText, paragraphsOf, type Place, type ReaderRequest } from '../../core/reader/article';
+import {
+    type Article,
+    type PageText,
+    paragraphsOf,
+    type PictureRequest,
+    type Place,
+    type ReaderRequest,
+} from '../../core/reader/article';
 import { checkExtract } from '../../core/reader/checkExtract';
+import drawingScript from '../../generated/drawPicture';
 import readerScript from '../../generated/reader';
 import type { Services } from '../../services';
 import type { Web } from '../pages';
 import type { LivePage } from '../pages/livePage';
+import { inlinePicture } from '../pictures';
 import { runInSlices } from '../slices';
 
 interface Question {
@@ -40,7 +49,7 @@ export class Reader {
     /** Null if the tab shows no web page, moves on, or gives no sound answer. */
     async articleOf(tabId: string): Promise<Article | null> {
         const url = this.web.pages.get(tabId)?.current.url ?? '';
-        const extract = await runInSlices(checkExtract(await this.ask(tabId)), this.time);
+        const extract = await runInSlices(checkExtract(await this.ask(tabId, readerScript, {})), this.time);
         return extract && { ...extract, url };
     }
 
@@ -56,24 +65,30 @@ export class Reader {
 
     /** Scrolls the page to a paragraph of its text and marks it. False if the page no longer has it. */
     async reveal(tabId: string, place: Place): Promise<boolean> {
-        return (await this.ask(tabId, place)) === true;
+        return (await this.ask(tabId, readerScript, { place })) === true;
     }
 
-    private async ask(tabId: string, place?: Place): Promise<unknown> {
+    /** Has the page draw a picture that it shows. This serves for SVG and AVIF, which the app does not decode. */
+    async drawPicture(tabId: string, src: string): Promise<string | null> {
+        const answer = await this.ask(tabId, drawingScript, { src });
+        return typeof answer === 'string' ? inlinePicture(answer) : null;
+    }
+
+    private ask(tabId: string, script: string, request: ReaderRequest | PictureRequest): Promise<unknown> {
         const page = this.web.pages.get(tabId);
         if (!page?.current.origin) {
-            return null;
+            return Promise.resolve(null);
         }
-        const request: ReaderRequest = { ticket: uuid.v4(), place };
-        const cancel = this.time.scheduler.after(PATIENCE_MS, () => this.waiting.get(request.ticket)?.settle(null));
-        try {
-            return await new Promise((settle, reject) => {
-                this.waiting.set(request.ticket, { page, settle });
-                this.web.port.commands.run(tabId, withInput(readerScript, request)).catch(reject);
-            });
-        } finally {
-            cancel();
-            this.waiting.delete(request.ticket);
-        }
+        return new Promise(resolve => {
+            const ticket = uuid.v4();
+            const settle = (answer: unknown): void => {
+                cancelTimer();
+                this.waiting.delete(ticket);
+                resolve(answer);
+            };
+            const cancelTimer = this.time.scheduler.after(PATIENCE_MS, () => settle(null));
+            this.waiting.set(ticket, { page, settle });
+            this.web.port.commands.run(tabId, withInput(script, { ticket, request })).catch(() => settle(null));
+        });
     }
 }

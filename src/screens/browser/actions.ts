@@ -30,6 +30,14 @@ export interface BrowserAction {
     run(context: ActionContext): unknown;
 }
 
+function readerAction(icon: IconName, aloud: boolean): BrowserAction {
+    return {
+        icon,
+        isEnabled: selectShowsSite,
+        run: ({ state, navigation }) => navigation.navigate('Reader', { tabId: state.tabs.activeId ?? '', aloud }),
+    };
+}
+
 const REGISTRY = {
     back: {
         icon: 'back',
@@ -82,6 +90,8 @@ const REGISTRY = {
         isActive: state => selectActiveSite(state).settings.desktop,
         run: ({ dispatch }) => dispatch(toggleDesktopSite()),
     },
+    reader: readerAction('reader', false),
+    readAloud: readerAction('speak', true),
     find: { icon: 'find', isEnabled: selectShowsSite, run: ({ dispatch }) => dispatch(findInPage()) },
     textSize: { icon: 'textSize', run: ({ dispatch }) => dispatch(overlay.actions.opened({ kind: 'textSize' })) },
     scan: { icon: 'scan', run: ({ navigation }) => navigation.navigate('Scanner') },
