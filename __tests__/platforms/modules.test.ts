@@ -61,6 +61,15 @@ describe.each(MODULES)('%s', name => {
     });
 });
 
+test('Kotlin sends every event and question of the web view, but for mixed content, which it blocks', () => {
+    const contract = readFileSync('src/services/webViewClient.ts', 'utf8');
+    const kinds = contract
+        .match(/interface WebView(Events|Questions) \{[^]*?\n\}/g)
+        .flatMap(members => members.match(/(?<=^ {4})\w+(?=:)/gm));
+    const kotlin = squeezed(textsUnder('android/app/src/main', /\.kt$/).join());
+    expect(kinds.filter(kind => !new RegExp(`(tell|ask|await)\\("${kind}"`).test(kotlin))).toEqual(['mixedContent']);
+});
+
 test('the patched web view has its hook points on both platforms', () => {
     expect(textsUnder(generated, /RNCWebViewManagerInterface.java$/)[0]).toContain('void setTabId(');
     expect(textsUnder(generated, /ios.*RNCWebViewSpec.Props\.h$/)[0]).toContain('std::string tabId');

@@ -20,7 +20,8 @@ function PageView({ tabId, profile, popupId, visible }: PageViewProps): ReactEle
             allowsAirPlayForMediaPlayback
             // Left on, each view puts back the status bar's style of its own first moment whenever a window appears.
             autoManageStatusBarEnabled={false}
-            dataDetectorTypes="none"
+            // The library wraps a lone name in a list only on iOS. Android casts this to one, and would crash.
+            dataDetectorTypes={['none']}
             geolocationEnabled
             javaScriptCanOpenWindowsAutomatically
             thirdPartyCookiesEnabled={false}

@@ -1,5 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
-import { KeyboardAvoidingView, StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
+import { KeyboardAvoidingView, StatusBar, StyleSheet, useColorScheme } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashGuard } from '../components';
 import { ThemeContext } from '../context/ThemeContext';
 import { useEnvironment } from '../hooks/useEnvironment';
@@ -26,7 +27,8 @@ export function Root(): ReactElement {
         <ThemeContext value={theme}>
             <StatusBar barStyle={theme.scheme === 'dark' ? 'light-content' : 'dark-content'} />
             <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: theme.page }]}>
-                <View style={styles.fill}>
+                {/* Measured within the padding, so that no room is kept for a system bar that the keyboard covers. */}
+                <SafeAreaProvider>
                     <CrashGuard
                         onCrash={error => services.logger.error('A screen failed to render', error)}
                         renderFallback={retry => <Trouble kind="crashed" onRetry={retry} />}>
@@ -35,7 +37,7 @@ export function Root(): ReactElement {
                             <Trouble kind={launch} onRetry={() => dispatch(start())} />
                         )}
                     </CrashGuard>
-                </View>
+                </SafeAreaProvider>
             </KeyboardAvoidingView>
         </ThemeContext>
     );

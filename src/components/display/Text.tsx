@@ -10,6 +10,7 @@ interface TextProps extends NativeTextProps {
     weight?: 'regular' | 'medium' | 'bold';
     face?: 'plain' | 'digits' | 'code';
     centered?: boolean;
+    'aria-live'?: 'polite' | 'assertive';
 }
 
 export const CODE_FONT = Platform.select({ ios: 'Menlo', default: 'monospace' });
@@ -18,7 +19,14 @@ export const CODE_FONT = Platform.select({ ios: 'Menlo', default: 'monospace' })
 export function Text(props: TextProps): ReactElement {
     const { size = 'body', tone = 'text', weight = 'regular', face = 'plain', centered, style, ...rest } = props;
     const look = { color: useTheme()[tone], fontSize: FONT_SIZE[size], lineHeight: Math.round(FONT_SIZE[size] * 1.33) };
-    return <NativeText {...rest} style={[look, styles[weight], styles[face], centered && styles.centered, style]} />;
+    return (
+        <NativeText
+            {...rest}
+            // On a phone, only a View understands `aria-live`.
+            accessibilityLiveRegion={rest['aria-live']}
+            style={[look, styles[weight], styles[face], centered && styles.centered, style]}
+        />
+    );
 }
 
 const styles = StyleSheet.create({
