@@ -1,4 +1,11 @@
+const presetOptions = {
+    // Without its runtime's version, Babel copies the newer helpers into each module that needs them.
+    enableBabelRuntime: require('@babel/runtime/package.json').version,
+    // Leaves classes to Hermes, as Metro's development server does.
+    unstable_transformProfile: 'hermes-stable',
+};
+
 module.exports = {
-    presets: ['module:@react-native/babel-preset'],
+    presets: [['module:@react-native/babel-preset', presetOptions]],
     plugins: ['react-native-worklets/plugin'],
 };
