@@ -1,7 +1,7 @@
 const presetOptions = {
     // Without its runtime's version, Babel copies the newer helpers into each module that needs them.
     enableBabelRuntime: require('@babel/runtime/package.json').version,
-    // Leaves classes to Hermes, as Metro's development server does.
+    // Leaves classes as they are, since the phone's Hermes has them.
     unstable_transformProfile: 'hermes-stable',
 };
 
