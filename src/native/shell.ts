@@ -1,18 +1,24 @@
-import { AppState, BackHandler } from 'react-native';
+import { AppState, BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 import type { Handover, Shell } from '../services/shell';
 import NativeShell from './specs/NativeWinnowShell';
 
 export const shell: Shell = {
     onForegroundChange(listener) {
-        // iOS is `inactive` under a system dialog, which is not leaving the app.
         let inForeground = AppState.currentState !== 'background';
-        const subscription = AppState.addEventListener('change', state => {
-            if (state === (inForeground ? 'background' : 'active')) {
-                inForeground = !inForeground;
-                listener(inForeground);
+        function report(isBack: boolean): void {
+            if (isBack !== inForeground) {
+                inForeground = isBack;
+                listener(isBack);
             }
-        });
-        return () => subscription.remove();
+        }
+        const subscriptions = [
+            AppState.addEventListener('change', state => state === 'active' && report(true)),
+            // Under a system dialog iOS is only `inactive`, but Android is already `background`.
+            Platform.OS === 'android'
+                ? DeviceEventEmitter.addListener('winnowActivityStopped', () => report(false))
+                : AppState.addEventListener('change', state => state === 'background' && report(false)),
+        ];
+        return () => subscriptions.forEach(subscription => subscription.remove());
     },
     onBack(listener) {
         const subscription = BackHandler.addEventListener('hardwareBackPress', listener);

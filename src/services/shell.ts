@@ -8,6 +8,7 @@ export interface Handover {
 
 /** The app's dealings with the operating system around it. */
 export interface Shell {
+    /** A system dialog over the app, such as a question about a permission, does not take it out of the foreground. */
     onForegroundChange(listener: (inForeground: boolean) => void): Unsubscribe;
     /** The newest listener is asked first. If none returns true, the app is left. */
     onBack(listener: () => boolean): Unsubscribe;

@@ -10,7 +10,7 @@ export function useCameraAccess(): 'waiting' | 'granted' | 'denied' {
     useEffect(() => {
         void permissions.request('camera').then(setGranted);
         return shell.onForegroundChange(async isBack => {
-            // Android's own question takes the app out of the foreground, so asking here would never end.
+            // Someone who has refused is not put the question again on each return.
             if (isBack && (await permissions.isGranted('camera'))) {
                 setGranted(true);
             }
