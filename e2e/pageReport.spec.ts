@@ -1,4 +1,5 @@
 import { arrivals, expect, serve, test } from './support/test';
+import { troubleshoot } from './support/troubleshoot';
 
 const BADGE = /^\d+ requests blocked$/;
 
@@ -68,21 +69,6 @@ async function openBrokenShop(phone, sites) {
     await phone.visit(
         serve(sites, 'shop', { '/': `<h1>Shop</h1><p class="advert">Ad</p><p class="offer">Buy</p>${scripts}` }),
     );
-}
-
-/** Answers each question truthfully, as `works` finds the page. */
-async function troubleshoot(phone, works: string) {
-    await phone.loading(() => phone.tap(BADGE, 'Page looks broken?', 'Start'));
-    await phone.photograph('repair-question');
-    for (let trial = 1; ; trial++) {
-        const conclusion = phone.text(/Found the cause|No cause was found/);
-        await expect(conclusion.or(phone.text(`Check ${trial} `))).toBeVisible();
-        if (await conclusion.isVisible()) {
-            return;
-        }
-        const answer = (await phone.page.evaluate(works)) ? 'It works' : 'Still broken';
-        await phone.loading(() => phone.tap(answer));
-    }
 }
 
 test('“Page looks broken?” finds the two rules that break a shop, and lifts only those, only there', async ({

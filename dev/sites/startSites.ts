@@ -37,6 +37,11 @@ export interface Sites {
 const LOG_LIMIT = 10_000;
 const HOSTS = join(__dirname, 'hosts');
 
+/** `NAME.test` is the same site, under a name that the app does not take for a local one. */
+function localNameOf(host: string): string {
+    return host.replace(/\.test$/, '.localhost');
+}
+
 async function listen(server: Server): Promise<number> {
     await once(server.listen(0, '127.0.0.1'), 'listening');
     return (server.address() as AddressInfo).port;
@@ -50,7 +55,7 @@ export async function startSites(): Promise<Sites> {
     const authorities = { trusted: await createAuthority('Demo sites'), untrusted: await createAuthority('Nobody') };
 
     async function certify(host: string): Promise<SecureContext> {
-        const https = httpsByHost.get(host) ?? 'trusted';
+        const https = httpsByHost.get(localNameOf(host)) ?? 'trusted';
         if (https === 'none') {
             throw new Error(`${host} has no https`);
         }
@@ -74,7 +79,7 @@ export async function startSites(): Promise<Sites> {
             ) {
                 log.shift();
             }
-            const site = sites.get(new URL(request.url).hostname);
+            const site = sites.get(localNameOf(new URL(request.url).hostname));
             return site?.fetch(request, bindings) ?? new Response('There is no such demo site.', { status: 404 });
         },
         { overrideGlobalObjects: false },

@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 import { DOWNLOAD_SETTINGS } from './downloads/rules';
+import { DATA_KINDS } from './privacy/dataKinds';
+import { PROTECTION_SETTINGS } from './privacy/protections';
 import { READER_SETTINGS } from './reader/settings';
 import { CATEGORIES } from './sync/records';
 
@@ -34,6 +36,8 @@ export const SettingsSchema = v.object({
     newTabTiles: v.pipe(v.array(ShortcutSchema), v.maxLength(SHORTCUT_LIMIT)),
     syncCategories: v.array(v.picklist(CATEGORIES)),
     blockingEnabled: v.boolean(),
+    clearOnExit: v.array(v.picklist(DATA_KINDS)),
+    ...PROTECTION_SETTINGS,
     ...DOWNLOAD_SETTINGS,
     ...READER_SETTINGS,
 });

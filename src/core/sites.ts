@@ -1,14 +1,15 @@
 import * as v from 'valibot';
 import { commonOriginOf } from './address/editions';
+import { plainUrlOf } from './privacy/addresses';
+import { PROTECTIONS } from './privacy/protections';
 
-const Choice = v.picklist(['ask', 'allow', 'block']);
+export const CHOICES = ['ask', 'allow', 'block'] as const;
+export const DEVICE_PERMISSIONS = ['camera', 'microphone', 'location', 'protectedMedia'] as const;
 
 const SiteSettingsSchema = v.object({
-    camera: Choice,
-    microphone: Choice,
-    location: Choice,
-    protectedMedia: Choice,
-    popups: Choice,
+    ...v.entriesFromList(DEVICE_PERMISSIONS, v.picklist(CHOICES)),
+    ...v.entriesFromList(PROTECTIONS, v.boolean()),
+    popups: v.picklist(CHOICES),
     adblock: v.boolean(),
     desktop: v.boolean(),
 });
@@ -26,9 +27,19 @@ export interface AllSiteOverrides {
     incognito: OverridesByOrigin;
 }
 
-/** `desktop` is kept under the origin that a site's editions have in common. */
+/** A site that got the camera or the location unasked in incognito would know who has come. */
+function keptUnder(all: AllSiteOverrides, origin: string, incognito: boolean): SiteOverrides {
+    const saved = { ...all.saved[origin] };
+    if (!incognito) {
+        return saved;
+    }
+    DEVICE_PERMISSIONS.filter(name => saved[name] === 'allow').forEach(name => delete saved[name]);
+    return { ...saved, ...all.incognito[origin] };
+}
+
+/** `desktop` is kept under the origin that a site's editions have in common, and `httpsFirst` under the http one. */
 export function overridesFor(all: AllSiteOverrides, origin: string, incognito: boolean): SiteOverrides {
-    const common = commonOriginOf(origin);
-    const { desktop = false } = { ...all.saved[common], ...(incognito && all.incognito[common]) };
-    return { ...all.saved[origin], ...(incognito && all.incognito[origin]), desktop };
+    const { desktop = false } = keptUnder(all, commonOriginOf(origin), incognito);
+    const { httpsFirst = true } = keptUnder(all, plainUrlOf(origin), incognito);
+    return { ...keptUnder(all, origin, incognito), desktop, httpsFirst };
 }

@@ -18,6 +18,11 @@ import { DownloadsScreen } from '../screens/downloads/DownloadsScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { LicenceScreen } from '../screens/licences/LicenceScreen';
 import { LicencesScreen } from '../screens/licences/LicencesScreen';
+import { ClearDataScreen } from '../screens/privacy/clear/ClearDataScreen';
+import { ClearOnExitScreen } from '../screens/privacy/clear/ClearOnExitScreen';
+import { ProtectionsScreen } from '../screens/privacy/ProtectionsScreen';
+import { SiteListScreen } from '../screens/privacy/sites/SiteListScreen';
+import { SiteSettingsScreen } from '../screens/privacy/sites/SiteSettingsScreen';
 import { ReaderScreen } from '../screens/reader/ReaderScreen';
 import type { Routes } from '../screens/routes';
 import { ScannerScreen } from '../screens/scanner/ScannerScreen';
@@ -41,6 +46,8 @@ export function Screens(): ReactElement {
             <Stack.Screen name="AllowedSites" getComponent={() => AllowedSitesScreen} />
             <Stack.Screen name="Blocker" getComponent={() => BlockerScreen} />
             <Stack.Screen name="Bookmarks" getComponent={() => BookmarksScreen} />
+            <Stack.Screen name="ClearData" getComponent={() => ClearDataScreen} />
+            <Stack.Screen name="ClearOnExit" getComponent={() => ClearOnExitScreen} />
             <Stack.Screen name="CustomRules" getComponent={() => CustomRulesScreen} />
             <Stack.Screen name="DownloadRules" getComponent={() => DownloadRulesScreen} />
             <Stack.Screen name="Downloads" getComponent={() => DownloadsScreen} />
@@ -53,6 +60,7 @@ export function Screens(): ReactElement {
             <Stack.Screen name="ListCatalogue" getComponent={() => ListCatalogueScreen} />
             <Stack.Screen name="MoveBookmark" getComponent={() => MoveBookmarkScreen} />
             <Stack.Screen name="NewTabEditor" getComponent={() => NewTabEditorScreen} />
+            <Stack.Screen name="Protections" getComponent={() => ProtectionsScreen} />
             <Stack.Screen name="Reader" getComponent={() => ReaderScreen} />
             <Stack.Screen name="Requests" getComponent={() => RequestsScreen} />
             <Stack.Screen name="Scanner" getComponent={() => ScannerScreen} />
@@ -61,6 +69,8 @@ export function Screens(): ReactElement {
             <Stack.Screen name="ScriptValue" getComponent={() => ScriptValueScreen} />
             <Stack.Screen name="SearchEngine" getComponent={() => SearchEngineScreen} />
             <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+            <Stack.Screen name="SiteList" getComponent={() => SiteListScreen} />
+            <Stack.Screen name="SiteSettings" getComponent={() => SiteSettingsScreen} />
             <Stack.Screen name="Sync" getComponent={() => SyncScreen} />
             <Stack.Screen name="Tabs" getComponent={() => TabsScreen} />
             <Stack.Screen name="Userscripts" getComponent={() => UserscriptsScreen} />

@@ -19,6 +19,7 @@ import { SiteIcons } from './library/siteIcons';
 import { Visits } from './library/visits';
 import { createWeb, type Web } from './pages';
 import { createPageTools, type PageTools } from './pageTools';
+import { createPrivacy, type Privacy } from './privacy';
 import { Prompts } from './prompts';
 import { Narrator } from './reader/narrator';
 import { Reader } from './reader/reader';
@@ -44,6 +45,7 @@ export interface Runtime extends Downloading {
     narrator: Narrator;
     pageTools: PageTools;
     picker: ElementPicker;
+    privacy: Privacy;
     prompts: Prompts;
     reader: Reader;
     reports: Reports;
@@ -74,6 +76,7 @@ export function createRuntime(services: Services, storage: Storage, defaults: De
     const blocker = new Blocker(web, lists, reports, settings, sites, services);
     applyNetworkRules(web, blocker, reports, services.clock);
     const cosmetics = new Cosmetics(web, blocker, services);
+    const privacy = createPrivacy(web, settings, sites);
     web.port.answer('request', request => {
         const page = request.tabId === null ? undefined : web.pages.get(request.tabId);
         if (request.tabId !== null && !page) {
@@ -116,6 +119,7 @@ export function createRuntime(services: Services, storage: Storage, defaults: De
         narrator: new Narrator(services.speech, settings, web.pages),
         pageTools: createPageTools({ web, prompts, settings, sites, services }),
         picker: new ElementPicker(web),
+        privacy,
         prompts,
         reader: new Reader(web, services),
         reports,
@@ -123,7 +127,10 @@ export function createRuntime(services: Services, storage: Storage, defaults: De
         siteIcons: new SiteIcons(storage, blocker, services),
         sites,
         sync,
-        troubleshooter: new Troubleshooter(web, [ruleSuspects({ blocker, cosmetics, customRules, reports })]),
+        troubleshooter: new Troubleshooter(web, [
+            ruleSuspects({ blocker, cosmetics, customRules, reports }),
+            privacy.suspects,
+        ]),
         userscripts,
         visits: new Visits(web, storage.history, services),
         web,

@@ -1,6 +1,8 @@
 import { Mutex } from 'async-mutex';
 import { SITE_DEFAULTS } from '../constants/defaults';
 import { commonOriginOf } from '../core/address/editions';
+import { plainUrlOf } from '../core/privacy/addresses';
+import { type ClearScope, isOfSite } from '../core/privacy/dataKinds';
 import { type AllSiteOverrides, overridesFor, type SiteOverrides, type SiteSettings } from '../core/sites';
 import type { Clock } from '../services/time';
 import type { SitesRepository } from '../storage/sites';
@@ -44,13 +46,25 @@ export class Sites extends Watched<AllSiteOverrides> {
         return settings;
     }
 
-    async change(origin: string, incognito: boolean, { desktop, ...others }: SiteOverrides): Promise<void> {
+    async change(origin: string, incognito: boolean, { desktop, httpsFirst, ...others }: SiteOverrides): Promise<void> {
         if (Object.keys(others).length > 0) {
             await this.store(origin, incognito, others);
         }
         if (desktop !== undefined) {
             await this.store(commonOriginOf(origin), incognito, { desktop });
         }
+        if (httpsFirst !== undefined) {
+            await this.store(plainUrlOf(origin), incognito, { httpsFirst });
+        }
+    }
+
+    /** Forgets all the saved settings of each origin that was last changed within the scope. */
+    clear({ since = 0, site }: ClearScope): Promise<void> {
+        return this.writing.runExclusive(async () => {
+            const origins = await this.repository.changedSince(since);
+            await this.repository.remove(origins.filter(origin => isOfSite(origin, site)));
+            await this.load();
+        });
     }
 
     forgetIncognito(): void {

@@ -5,6 +5,8 @@ export type Routes = {
     Blocker: undefined;
     Bookmarks: { folderId: string } | undefined;
     Browser: undefined;
+    ClearData: { site: string } | undefined;
+    ClearOnExit: undefined;
     CustomRules: undefined;
     DownloadRules: undefined;
     Downloads: undefined;
@@ -17,6 +19,7 @@ export type Routes = {
     ListCatalogue: undefined;
     MoveBookmark: { id: string };
     NewTabEditor: undefined;
+    Protections: undefined;
     Reader: { tabId: string; aloud: boolean };
     Requests: undefined;
     Scanner: undefined;
@@ -25,6 +28,8 @@ export type Routes = {
     ScriptValue: { scriptId: string; valueKey: string };
     SearchEngine: undefined;
     Settings: undefined;
+    SiteList: undefined;
+    SiteSettings: { origin: string; incognito: boolean };
     Sync: undefined;
     Tabs: undefined;
     Userscripts: undefined;

@@ -42,6 +42,8 @@ export interface TabOptions {
     desktop: boolean;
     /** iOS blocks them always. */
     thirdPartyCookies: boolean;
+    /** Sends `Sec-GPC` where the web view can. Android sets it for the tab's whole profile. */
+    privacyControl: boolean;
     /** In percent. */
     textZoom: number;
 }

@@ -10,6 +10,8 @@ interface OfTab {
 export interface WebViewEvents {
     /** The view exists and takes commands. It has loaded nothing. */
     attached: OfTab;
+    /** A view that was attached is gone, and its page with it. */
+    detached: OfTab;
     /** A new document has replaced the last. On Android an error page is one too, and `failed` follows. */
     committed: OfTab & { url: string };
     /** The back-and-forward list changed, as it also does within one document. `url` is always a committed one. */

@@ -15,6 +15,10 @@ export class BlockedCountsRepository {
         ]);
     }
 
+    clearSince(firstDay: string): Promise<void> {
+        return this.database.transact([['DELETE FROM blockedCounts WHERE day >= ?', [firstDay]]]);
+    }
+
     async totalSince(firstDay: string): Promise<number> {
         const [{ sum }] = await this.database.query('SELECT total(count) AS sum FROM blockedCounts WHERE day >= ?', [
             firstDay,

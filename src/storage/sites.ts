@@ -13,11 +13,18 @@ export class SitesRepository {
         return Object.fromEntries(rows.map(({ origin, overrides }) => [origin, overrides]));
     }
 
+    async changedSince(time: number): Promise<string[]> {
+        const rows = await this.database.query('SELECT origin FROM siteSettings WHERE updatedAt >= ?', [time]);
+        return rows.map(({ origin }) => String(origin));
+    }
+
+    remove(origins: string[]): Promise<void> {
+        return this.database.transact(origins.map(origin => ['DELETE FROM siteSettings WHERE origin = ?', [origin]]));
+    }
+
     save(origin: string, overrides: SiteOverrides | undefined, updatedAt: number): Promise<void> {
-        return this.database.transact([
-            overrides
-                ? upsert('siteSettings', 'origin', { origin, overrides, updatedAt })
-                : ['DELETE FROM siteSettings WHERE origin = ?', [origin]],
-        ]);
+        return overrides
+            ? this.database.transact([upsert('siteSettings', 'origin', { origin, overrides, updatedAt })])
+            : this.remove([origin]);
     }
 }

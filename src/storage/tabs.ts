@@ -82,6 +82,14 @@ export class TabsRepository {
         await this.database.query(sql, [value, tabId]);
     }
 
+    clearKeepsakes(): Promise<void> {
+        return this.write(Object.values(KEEPSAKE_TABLES).map(table => [`DELETE FROM ${table}`]));
+    }
+
+    clear(): Promise<void> {
+        return this.write([['DELETE FROM tabs'], ['DELETE FROM tabGroups']]);
+    }
+
     private async write(statements: SqlStatement[]): Promise<void> {
         if (statements.length > 0) {
             await this.database.transact(statements);

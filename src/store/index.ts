@@ -6,6 +6,7 @@ import { reportFailure } from './notice/thunks';
 import { wirePages } from './pages/wiring';
 import { wirePageTools } from './pageTools/wiring';
 import { wirePicker } from './picker/wiring';
+import { wirePrivacy } from './privacy/wiring';
 import { wireReader } from './reader/wiring';
 import { reducer } from './reducer';
 import { wireSettings } from './settings/wiring';
@@ -40,6 +41,7 @@ export function createStore(environment: Environment): AppStore {
     wirePages(wiring);
     wirePageTools(wiring);
     wirePicker(wiring);
+    wirePrivacy(wiring);
     wireReader(wiring);
     wireSettings(wiring);
     wireSync(wiring);

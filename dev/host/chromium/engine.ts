@@ -25,6 +25,8 @@ const FLAGS = [
     '--use-mock-keychain',
     '--use-fake-device-for-media-stream',
     '--use-fake-ui-for-media-stream',
+    // So that WebRTC has a local address to give away on a machine with no network.
+    '--allow-loopback-in-peer-connection',
     // By itself Chromium is to contact nobody.
     '--disable-background-networking',
     '--disable-component-update',
@@ -144,6 +146,7 @@ export class Engine {
             const tab = this.tab(tabId);
             this.mounted.delete(tabId);
             await (tab && this.closePage(tab.targetId));
+            tab?.notify('detached', {});
         });
     }
 

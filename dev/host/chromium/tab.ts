@@ -72,7 +72,7 @@ export class Tab {
         return this.app.ask(kind, { ...question, tabId: this.tabId } as Question<Kind>);
     }
 
-    configure({ filtering, userAgent, desktop, thirdPartyCookies, textZoom }: TabOptions): void {
+    configure({ filtering, userAgent, desktop, thirdPartyCookies, privacyControl, textZoom }: TabOptions): void {
         const { session } = this;
         this.filtering = filtering;
         const platform = desktop ? 'Linux' : 'Android';
@@ -80,6 +80,7 @@ export class Tab {
         void session.offer('Emulation.setUserAgentOverride', { userAgent, userAgentMetadata });
         this.scripts.zoomText(textZoom);
         void session.offer('Network.setCookieControls', { enableThirdPartyCookieRestriction: !thirdPartyCookies });
+        void session.offer('Network.setExtraHTTPHeaders', { headers: privacyControl ? { 'Sec-GPC': '1' } : {} });
         void session.offer('Runtime.runIfWaitingForDebugger');
         if (userAgent !== (this.userAgent ?? userAgent)) {
             this.loads.restartIfLoading();

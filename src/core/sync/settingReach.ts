@@ -4,14 +4,19 @@ import type { Settings } from '../settings';
 const SETTING_REACH: Record<keyof Settings, 'shared' | 'device'> = {
     accent: 'shared',
     blockingEnabled: 'shared',
+    blockThirdPartyCookies: 'shared',
+    cleanLinks: 'shared',
+    clearOnExit: 'device',
     downloadConnections: 'shared',
     downloadFolder: 'device',
     homePage: 'shared',
+    httpsFirst: 'shared',
     linkMenu: 'shared',
     lowBatteryPct: 'shared',
     menu: 'shared',
     newTabSections: 'shared',
     newTabTiles: 'shared',
+    privacyControl: 'shared',
     searchTemplate: 'shared',
     syncCategories: 'device',
     textZoom: 'shared',
@@ -21,6 +26,7 @@ const SETTING_REACH: Record<keyof Settings, 'shared' | 'device'> = {
     speechSpeed: 'device',
     theme: 'shared',
     toolbar: 'shared',
+    webrtcPolicy: 'shared',
     wifiOnly: 'shared',
 };
 

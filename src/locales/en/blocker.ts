@@ -174,7 +174,7 @@ export const blocker = {
         title: 'Page looks broken?',
         intro: 'Find what breaks this page',
         introHint:
-            '{{app}} reloads the page a few times with some of its protection off, and asks you whether it works. Ads and trackers may load meanwhile.',
+            '{{app}} reloads the page a few times with some of its protection off, and asks you whether it works. Meanwhile ads and trackers may load, and an http link opens unencrypted.',
         start: 'Start',
         stop: 'Stop checking',
         question: 'Does the page work now?',

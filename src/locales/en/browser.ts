@@ -12,6 +12,8 @@ export const browser = {
         newTab: 'New tab',
         closeTab: 'Close tab',
         incognito: 'Incognito',
+        siteSettings: 'Site settings',
+        clearData: 'Clear data',
         split: 'Split',
         share: 'Share',
         desktop: 'Desktop site',

@@ -9,6 +9,7 @@ import { licences } from './licences';
 import { pageTools } from './pageTools';
 import { permissions } from './permissions';
 import { picker } from './picker';
+import { privacy } from './privacy';
 import { reader } from './reader';
 import { scanner } from './scanner';
 import { settings } from './settings';
@@ -31,6 +32,7 @@ export const en = {
     pageTools,
     permissions,
     picker,
+    privacy,
     reader,
     scanner,
     settings,

@@ -1,5 +1,6 @@
 import { collapseBlocked } from '../cosmetics/collapseBlocked';
 import { hideElements } from '../cosmetics/hideElements';
+import { noteDepartures } from '../departures';
 import { handOverFiles } from '../downloads/handOverFiles';
 import { openFrame } from '../frame';
 import { reportLongPresses } from '../gestures/longPress';
@@ -18,3 +19,4 @@ handOverFiles(frame);
 reportLongPresses(frame);
 reportNewWindowLinks(frame);
 reportPulls(frame);
+noteDepartures();

@@ -1,4 +1,4 @@
-import { originOf } from '../../core/address/url';
+import { hostOf } from '../../core/address/url';
 import { findCulprits } from '../../core/blocker/findCulprits';
 import type { Web } from '../pages';
 import type { LivePage } from '../pages/livePage';
@@ -20,6 +20,8 @@ export interface SuspectSource {
     find(page: LivePage): Promise<Suspect[]>;
     /** Keeps just these from acting in this one tab, from its next load on. */
     suspend(page: LivePage, ids: string[]): Promise<void>;
+    /** The address to load in place of a reload, where the suspects had a say in it. */
+    revisedAddress?(page: LivePage): string | null;
 }
 
 export interface Diagnosis {
@@ -37,7 +39,7 @@ interface Accused extends Suspect {
 
 interface Inquiry {
     page: LivePage;
-    origin: string;
+    host: string;
     accused: Map<string, Accused>;
     search: Generator<Accused[], Accused[], boolean>;
     suspended: Accused[];
@@ -54,14 +56,14 @@ export class Troubleshooter extends Watched<Diagnosis | null> {
         super(null);
         // What is suspended for one site must not stay so for the next, whose requests can overtake its commit.
         web.navigator.addRule(({ page, url }) => {
-            if (page === this.inquiry?.page && originOf(url) !== this.inquiry.origin) {
+            if (page === this.inquiry?.page && hostOf(url) !== this.inquiry.host) {
                 void this.end();
             }
             return null;
         });
         web.pages.events.on(
             'committed',
-            page => page === this.inquiry?.page && page.current.origin !== this.inquiry.origin && this.end(),
+            page => page === this.inquiry?.page && hostOf(page.current.origin) !== this.inquiry.host && this.end(),
         );
         web.pages.events.on('released', page => page === this.inquiry?.page && this.end());
     }
@@ -70,7 +72,7 @@ export class Troubleshooter extends Watched<Diagnosis | null> {
         await this.end();
         const accused = new Map<string, Accused>();
         const search = findCulprits(() => Array.from(accused.values()));
-        this.inquiry = { page, origin: page.current.origin, accused, search, suspended: [] };
+        this.inquiry = { page, host: hostOf(page.current.origin), accused, search, suspended: [] };
         await this.advance(this.inquiry, false);
     }
 
@@ -92,8 +94,14 @@ export class Troubleshooter extends Watched<Diagnosis | null> {
         const { inquiry } = this;
         await this.end();
         if (inquiry && inquiry.suspended.length > 0) {
-            await this.web.port.commands.reload(inquiry.page.tabId);
+            await this.reload(inquiry.page);
         }
+    }
+
+    private reload(page: LivePage): Promise<void> {
+        const { tabId: id, incognito } = page;
+        const url = this.sources.map(source => source.revisedAddress?.(page)).find(Boolean);
+        return url ? this.web.navigator.open({ id, incognito }, url) : this.web.port.commands.reload(id);
     }
 
     private async end(): Promise<void> {
@@ -135,7 +143,7 @@ export class Troubleshooter extends Watched<Diagnosis | null> {
         if (inquiry === this.inquiry && suspects.length + inquiry.suspended.length > 0) {
             inquiry.suspended = suspects;
             await this.suspend(inquiry.page, suspects);
-            await (inquiry === this.inquiry && this.web.port.commands.reload(inquiry.page.tabId));
+            await (inquiry === this.inquiry && this.reload(inquiry.page));
         }
     }
 

@@ -24,6 +24,13 @@ export class WeeklyCount extends Watched<number | null> {
         services.shell.onForegroundChange(() => (this.unsaved > 0 || this.value !== null) && this.refresh());
     }
 
+    /** Forgets whole days, from that of `since` on. */
+    async clear(since: number = 0): Promise<void> {
+        this.unsaved = 0;
+        await this.repository.clearSince(dayjs(since).format('YYYY-MM-DD'));
+        await this.refresh();
+    }
+
     /** Stores what has been counted, and reads the total. */
     async refresh(): Promise<void> {
         const daysAgo = (days: number): string =>

@@ -16,12 +16,9 @@ interface Mode {
     needsOpener: boolean;
     /** The address that had to go out in the wrong mode, and is to be loaded again. */
     misdressedUrl: string | null;
-    /** Since the last commit. The web view cannot count redirects across them. */
-    restarts: number;
     lastNewWindowLink: string | null;
 }
 
-const RESTART_LIMIT = 6;
 const VIEWPORT: WantedScript = { id: 'desktopViewport', source: () => desktopViewport, origins: ['*'], world: 'page' };
 
 /**
@@ -36,7 +33,6 @@ export function keepDesktopMode({ port, pages, setup, navigator, bridge }: Web, 
             isDesktop: sites.of(page.upcoming.origin, page.incognito).desktop,
             needsOpener: page.opening !== null,
             misdressedUrl: null,
-            restarts: 0,
             lastNewWindowLink: null,
         };
         modes.set(page, mode);
@@ -72,8 +68,8 @@ export function keepDesktopMode({ port, pages, setup, navigator, bridge }: Web, 
             // Begun anew, a step through history would wipe out the steps ahead of it.
             mode.misdressedUrl = url;
         } else if (method === 'GET') {
-            const isLoop = ++mode.restarts % RESTART_LIMIT === 0;
-            return isLoop ? { action: 'fail', failure: { url, reason: 'redirectLoop' } } : { action: 'redirect', url };
+            switchTo(page, origin);
+            return { action: 'redirect', url };
         }
         return null;
     }
@@ -95,7 +91,7 @@ export function keepDesktopMode({ port, pages, setup, navigator, bridge }: Web, 
             return;
         }
         const { misdressedUrl } = modeOf(page);
-        Object.assign(modeOf(page), { misdressedUrl: null, restarts: 0 });
+        modeOf(page).misdressedUrl = null;
         if (misdressedUrl === url) {
             switchTo(page, page.current.origin);
             await setup.apply(page);

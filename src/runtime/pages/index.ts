@@ -23,14 +23,15 @@ export function createWeb(services: Services, sites: Sites, prompts: Prompts): W
     const port = new WebViewPort(services.webView, services.logger);
     const pages = new LivePages(port);
     const setup = new PageSetup(port, pages, sites);
-    const navigator = new Navigator(port, pages, setup);
+    const bridge = new PageBridge(port, pages);
+    const navigator = new Navigator({ port, pages, setup, bridge, scheduler: services.scheduler });
     const popups = new Popups(port, pages, navigator, sites, services.scheduler);
 
-    answerPermissions({ port, pages, sites, prompts, system: services.permissions });
+    answerPermissions({ port, pages, bridge, setup, sites, prompts, system: services.permissions });
     pages.events.on('committed', page => prompts.withdraw(page.tabId));
     pages.events.on('released', page => prompts.withdraw(page.tabId));
     pages.events.on('incognitoEnded', () => sites.forgetIncognito());
     port.on('requestTimedOut', () => services.logger.error('A request was blocked for want of an answer'));
 
-    return { port, pages, setup, navigator, popups, bridge: new PageBridge(port, pages) };
+    return { port, pages, setup, navigator, popups, bridge };
 }

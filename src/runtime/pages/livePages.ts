@@ -27,8 +27,11 @@ export class LivePages {
     readonly events = createNanoEvents<Events>();
     private readonly pages = new Map<string, LivePage>();
     private incognitoProfile: string | null = null;
+    private readonly viewCount = new Watched(0);
 
     constructor(private readonly port: WebViewPort) {
+        port.on('attached', () => this.viewCount.set(this.viewCount.value + 1));
+        port.on('detached', () => this.viewCount.set(this.viewCount.value - 1));
         port.on('committed', ({ tabId, url }) => this.commit(tabId, url));
         port.on('historyChanged', ({ tabId, url }) => {
             const page = this.pages.get(tabId);
@@ -70,7 +73,21 @@ export class LivePages {
         }
     }
 
-    /** For when the last incognito tab has closed. */
+    /** A page runs on for a moment after its release, and can still store things. */
+    whenReleasedAreGone(): Promise<void> {
+        return new Promise(resolve => {
+            const check = (): void => {
+                if (this.viewCount.value <= this.all().filter(page => page.isAttached).length) {
+                    stopWatching();
+                    resolve();
+                }
+            };
+            const stopWatching = this.viewCount.watch(check);
+            check();
+        });
+    }
+
+    /** For when the last incognito tab has closed. The web view wipes a profile again as its last view goes. */
     async endIncognito(): Promise<void> {
         this.incognitoProfile = null;
         this.events.emit('incognitoEnded');

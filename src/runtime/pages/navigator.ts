@@ -6,6 +6,7 @@ import type { LoadError, NavigationRequest, RequestAnswer, ResourceRequest } fro
 import { type LivePage, newVisit } from './livePage';
 import type { LivePages } from './livePages';
 import type { WebViewPort } from './port';
+import { type NavigationParts, Redirects } from './redirects';
 import type { PageSetup } from './setup';
 
 /** Why a tab shows one of our own pages in place of `url`. */
@@ -41,6 +42,8 @@ interface Events {
 type TabRef = Pick<Tab, 'id' | 'incognito'>;
 
 const FRAME_SCHEMES = /^(https?|about|blob|data):/i;
+/** The web view cannot count the redirects that rules make. */
+const REDIRECT_LIMIT = 12;
 
 function isShowable(url: string): boolean {
     return isWebUrl(url) || url.startsWith('blob:') || withoutHash(url) === BLANK_URL;
@@ -51,12 +54,19 @@ export class Navigator {
     readonly events = createNanoEvents<Events>();
     private readonly rules: NavigationRule[] = [];
     private readonly firstSteps = new WeakMap<LivePage, () => Promise<void>>();
+    private readonly redirectCounts = new WeakMap<LivePage, number>();
+    private readonly redirects: Redirects;
+    private readonly port: WebViewPort;
+    private readonly pages: LivePages;
+    private readonly setup: PageSetup;
 
-    constructor(
-        private readonly port: WebViewPort,
-        private readonly pages: LivePages,
-        private readonly setup: PageSetup,
-    ) {
+    constructor(parts: NavigationParts) {
+        const { port, pages, setup } = parts;
+        this.port = port;
+        this.pages = pages;
+        this.setup = setup;
+        this.redirects = new Redirects(parts, (page, url) => this.load(page, url));
+        pages.events.on('committed', page => this.redirectCounts.delete(page));
         port.on('attached', ({ tabId }) => this.start(tabId));
         port.on('failed', ({ tabId, url, error }) => this.events.emit('failed', tabId, { url, reason: error }));
         port.on('download', ({ tabId }) => this.abandon(tabId));
@@ -74,13 +84,13 @@ export class Navigator {
     }
 
     /** Loads an address in a tab, and gives the tab a web view first if it has none. */
-    async open(tab: TabRef, url: string): Promise<void> {
-        const page = this.pages.get(tab.id) ?? this.pages.add(tab.id, tab.incognito);
-        if (page.isAttached) {
-            await this.load(page, url);
-        } else {
-            this.firstSteps.set(page, () => this.load(page, url));
-        }
+    open(tab: TabRef, url: string): Promise<void> {
+        return this.withView(tab, page => this.load(page, url));
+    }
+
+    /** The same for an address that a page chose. The server sees a visit from another site, and not a typed one. */
+    openAsStranger(tab: TabRef, url: string): Promise<void> {
+        return this.withView(tab, page => this.redirects.viaBlank(page, url));
     }
 
     /** Gives a tab its web view back, with its history if `savedState` has any. */
@@ -142,6 +152,15 @@ export class Navigator {
             : ready.then(() => ({ allow: true }));
     }
 
+    private async withView(tab: TabRef, step: (page: LivePage) => Promise<void>): Promise<void> {
+        const page = this.pages.get(tab.id) ?? this.pages.add(tab.id, tab.incognito);
+        if (page.isAttached) {
+            await step(page);
+        } else {
+            this.firstSteps.set(page, () => step(page));
+        }
+    }
+
     private async start(tabId: string): Promise<void> {
         const page = this.pages.get(tabId);
         if (!page) {
@@ -170,9 +189,13 @@ export class Navigator {
     /** Carries out the rules' ruling. True if the navigation is to go on as it is. */
     private admit(navigation: Navigation): boolean {
         const { page, url } = navigation;
+        if (this.redirects.hasReplaced(navigation)) {
+            return false;
+        }
+        this.redirects.follow(navigation);
         const ruling = this.rules.reduce<Ruling | null>((found, rule) => found ?? rule(navigation), null);
         if (ruling?.action === 'redirect') {
-            void this.load(page, ruling.url);
+            this.redirect(navigation, ruling.url);
         } else if (ruling?.action === 'fail') {
             this.fail(page, ruling.failure);
         } else if (!ruling && !isShowable(url)) {
@@ -188,11 +211,24 @@ export class Navigator {
         return true;
     }
 
+    private redirect(navigation: Navigation, url: string): void {
+        const { page } = navigation;
+        const count = (this.redirectCounts.get(page) ?? 0) + 1;
+        this.redirectCounts.set(page, count);
+        if (count > REDIRECT_LIMIT) {
+            this.fail(page, { url, reason: 'redirectLoop' });
+        } else if (isWebUrl(url)) {
+            void this.redirects.carryOut(navigation, url);
+        }
+    }
+
     /** The document that was asked for will not come, so the tab is set up for the one that stays. */
     private async abandon(tabId: string): Promise<void> {
         const page = this.pages.get(tabId);
         if (page) {
             page.pending = null;
+            this.redirectCounts.delete(page);
+            this.redirects.forget(page);
             await this.setup.apply(page);
         }
     }

@@ -98,6 +98,7 @@ export class PageSetup {
             userAgent: browserUserAgent(this.port.capabilities, false),
             desktop: false,
             thirdPartyCookies: false,
+            privacyControl: false,
             textZoom: 100,
         };
         return Object.assign(base, ...this.sources.map(source => source.options?.(page)));

@@ -2,6 +2,7 @@ import { createNanoEvents } from 'nanoevents';
 import type { Tab } from '../../core/tabs/tab';
 import type { Keepsake, TabsRepository } from '../../storage/tabs';
 import type { Web } from '../pages';
+import type { LivePage } from '../pages/livePage';
 
 type TabRef = Pick<Tab, 'id' | 'incognito'>;
 
@@ -11,6 +12,8 @@ const THUMBNAIL_PIXELS = 360;
 export class Keepsakes {
     readonly events = createNanoEvents<{ saved: (tabId: string, kind: Keepsake, value: string) => void }>();
     private readonly incognito = new Map<string, Partial<Record<Keepsake, string>>>();
+    /** Their web views still hold history that has been cleared. */
+    private readonly forgotten = new WeakSet<LivePage>();
 
     constructor(
         private readonly web: Pick<Web, 'port' | 'pages'>,
@@ -36,15 +39,23 @@ export class Keepsakes {
         const visit = page.current;
         const { commands } = port;
         const value = await (kind === 'state' ? commands.saveState(tabId) : commands.capture(tabId, THUMBNAIL_PIXELS));
-        if (value && pages.get(tabId)?.current === visit) {
+        const mayKeep = kind !== 'state' || !this.forgotten.has(page);
+        if (value && mayKeep && pages.get(tabId)?.current === visit) {
             await this.save({ id: tabId, incognito: page.incognito }, kind, value);
         }
     }
 
+    /** Of all normal tabs, since only the web view can tell which pages a state names. */
+    forgetAll(): Promise<void> {
+        this.web.pages.all().forEach(page => page.incognito || this.forgotten.add(page));
+        return this.repository.clearKeepsakes();
+    }
+
     /** Call it just before a tab is closed. Gives the way to put its keepsakes back, should it be reopened. */
     async setAside(tab: TabRef): Promise<() => Promise<unknown>> {
+        const page = this.web.pages.get(tab.id);
         const [liveState, keptState, thumbnail] = await Promise.all([
-            this.web.pages.get(tab.id) && this.web.port.commands.saveState(tab.id),
+            page && !this.forgotten.has(page) ? this.web.port.commands.saveState(tab.id) : null,
             this.load(tab, 'state'),
             this.load(tab, 'thumbnail'),
         ]);

@@ -13,6 +13,7 @@ import { PickerBar } from '../blocker/picker/PickerBar';
 import { DiagnosisBar } from '../blocker/report/DiagnosisBar';
 import { OfferedDownload } from '../downloads/OfferedDownload';
 import { FindBar } from '../pageTools/FindBar';
+import { WithheldPopupBar } from '../privacy/WithheldPopupBar';
 import { PagePrompts } from '../prompts/PagePrompts';
 import { IncognitoLook } from '../tabs/IncognitoLook';
 import { AddressBar } from './AddressBar';
@@ -47,6 +48,7 @@ function Browser(): ReactElement {
             style={[styles.screen, { backgroundColor: isNewTab ? theme.page : theme.card }]}>
             {!isNewTab && <AddressBar />}
             <PageLayer />
+            <WithheldPopupBar />
             <DiagnosisBar />
             {isPicking ? <PickerBar /> : isFinding ? <FindBar /> : <Toolbar />}
             <BrowserOverlays />

@@ -2,11 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, FullPageMessage } from '../../components';
 import { displayOrigin } from '../../core/address/display';
+import { useEnvironment } from '../../hooks/useEnvironment';
 import { useAttempt } from '../../hooks/useStore';
 import type { PageFailure } from '../../runtime/pages/navigator';
 import { reload } from '../../store/pages/thunks';
 import { BlockedPage } from '../blocker/BlockedPage';
 import { CertificateOverride } from '../pageTools/CertificateOverride';
+import { PlainHttpPage } from '../privacy/PlainHttpPage';
 
 interface FailurePageProps {
     tabId: string;
@@ -14,9 +16,14 @@ interface FailurePageProps {
 }
 
 /** Says why a page did not load. */
-export function FailurePage({ tabId, failure: { reason, url, verdict } }: FailurePageProps): ReactElement {
+export function FailurePage({ tabId, failure }: FailurePageProps): ReactElement {
     const { t } = useTranslation();
     const attempt = useAttempt();
+    const plainOffer = useEnvironment().runtime.privacy.addresses.plainOfferFor(tabId, failure);
+    const { reason, url, verdict } = failure;
+    if (plainOffer) {
+        return <PlainHttpPage offer={plainOffer} />;
+    }
     if (verdict) {
         return <BlockedPage url={url} verdict={verdict} />;
     }

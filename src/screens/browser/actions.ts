@@ -105,6 +105,16 @@ const REGISTRY = {
     history: { icon: 'history', run: ({ navigation }) => navigation.navigate('History') },
     search: { icon: 'search', run: ({ dispatch }) => dispatch(overlay.actions.opened({ kind: 'address' })) },
     blocker: { icon: 'shield', run: ({ navigation }) => navigation.navigate('Blocker') },
+    siteSettings: {
+        icon: 'sliders',
+        run({ state, navigation }) {
+            const { origin, incognito } = selectActiveSite(state);
+            return origin
+                ? navigation.navigate('SiteSettings', { origin, incognito })
+                : navigation.navigate('SiteList');
+        },
+    },
+    clearData: { icon: 'delete', run: ({ navigation }) => navigation.navigate('ClearData') },
     settings: { icon: 'settings', run: ({ navigation }) => navigation.navigate('Settings') },
 } satisfies Record<string, BrowserAction>;
 

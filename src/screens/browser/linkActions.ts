@@ -1,10 +1,9 @@
 import type { IconName } from '../../constants/icons';
-import { displayUrl } from '../../core/address/display';
 import { isWebUrl } from '../../core/address/url';
 import { isMadeByPage } from '../../core/downloads/download';
 import { idsOf } from '../../core/layout';
 import type { Tab } from '../../core/tabs/tab';
-import { copyText } from '../../store/notice/thunks';
+import { copyLink, shareLink } from '../../store/privacy/links';
 import { openInSplit } from '../../store/tabs/split';
 import { type NewTab, openInBackground, openTab } from '../../store/tabs/thunks';
 import type { ActionContext } from './actions';
@@ -68,12 +67,12 @@ const REGISTRY = {
     copyLink: {
         icon: 'copy',
         subject: 'linkUrl',
-        run: ({ dispatch, url }) => dispatch(copyText(displayUrl(url))),
+        run: ({ dispatch, url }) => dispatch(copyLink(url)),
     },
     shareLink: {
         icon: 'share',
         subject: 'linkUrl',
-        run: ({ services, url }) => services.sharing.share(displayUrl(url)),
+        run: ({ dispatch, url }) => dispatch(shareLink(url)),
     },
     openImage: {
         icon: 'image',
@@ -85,13 +84,13 @@ const REGISTRY = {
         icon: 'copy',
         subject: 'imageUrl',
         isOffered: isWebUrl,
-        run: ({ dispatch, url }) => dispatch(copyText(displayUrl(url))),
+        run: ({ dispatch, url }) => dispatch(copyLink(url)),
     },
     shareImage: {
         icon: 'share',
         subject: 'imageUrl',
         isOffered: isWebUrl,
-        run: ({ services, url }) => services.sharing.share(displayUrl(url)),
+        run: ({ dispatch, url }) => dispatch(shareLink(url)),
     },
     downloadLink: { ...DOWNLOADING, subject: 'linkUrl' },
     saveImage: { ...DOWNLOADING, subject: 'imageUrl' },

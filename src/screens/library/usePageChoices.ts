@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import type { Choice } from '../../components';
-import { useEnvironment } from '../../hooks/useEnvironment';
 import { useAttempt } from '../../hooks/useStore';
-import { notice } from '../../store/notice/slice';
 import { browserWanted } from '../../store/overlay/slice';
 import { openUrl } from '../../store/pages/thunks';
+import { copyLink } from '../../store/privacy/links';
 import { openTab } from '../../store/tabs/thunks';
 import type { Thunk } from '../../store/types';
 
@@ -17,20 +16,12 @@ interface PageChoices {
 /** What can be done with any page in a list. */
 export function usePageChoices(): PageChoices {
     const { t } = useTranslation();
-    const { sharing } = useEnvironment().services;
     const attempt = useAttempt();
 
     function show(opening: Thunk<unknown>): Promise<boolean> {
         return attempt(dispatch => {
             dispatch(browserWanted());
             return dispatch(opening);
-        });
-    }
-
-    function copy(url: string): Promise<boolean> {
-        return attempt(async dispatch => {
-            await sharing.copy(url);
-            dispatch(notice.actions.shown({ text: t('common.copied') }));
         });
     }
 
@@ -43,7 +34,7 @@ export function usePageChoices(): PageChoices {
                 title: t('library.openInIncognito'),
                 onPress: () => show(openTab({ url, incognito: true })),
             },
-            { icon: 'copy', title: t('library.copyLink'), onPress: () => copy(url) },
+            { icon: 'copy', title: t('library.copyLink'), onPress: () => attempt(copyLink(url)) },
         ],
     };
 }

@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row, Rows, Screen, Section } from '../../components';
-import { BlockingStatus } from '../blocker/BlockingStatus';
 import { AboutSection } from '../licences/AboutSection';
 import { SyncRow } from '../sync/SyncRow';
 import { UserscriptsRow } from '../userscripts/UserscriptsRow';
 import { AppearanceSection } from './AppearanceSection';
 import { GeneralSection } from './GeneralSection';
 import { LayoutSection } from './LayoutSection';
+import { PrivacySection } from './PrivacySection';
+import { ProtectionsCard } from './ProtectionsCard';
 
 /** The way in to everything that can be set. */
 export function SettingsScreen(): ReactElement {
@@ -16,7 +17,7 @@ export function SettingsScreen(): ReactElement {
     const navigation = useNavigation();
     return (
         <Screen title={t('settings.title')} subtitle={t('settings.subtitle')}>
-            <BlockingStatus />
+            <ProtectionsCard />
             <Section title={t('settings.features')}>
                 <Rows>
                     <Row
@@ -35,6 +36,7 @@ export function SettingsScreen(): ReactElement {
                     <SyncRow />
                 </Rows>
             </Section>
+            <PrivacySection />
             <GeneralSection />
             <AppearanceSection />
             <LayoutSection />

@@ -1,5 +1,6 @@
 import { NewerDatabaseError } from '../../storage/migrations';
 import { attempt } from '../notice/thunks';
+import { clearAfterExit } from '../privacy/clearData';
 import { openHandover, restoreTabs } from '../tabs/thunks';
 import type { Thunk } from '../types';
 import { launch } from './slice';
@@ -8,6 +9,7 @@ export function start(): Thunk<Promise<void>> {
     return async (dispatch, _, { runtime, services }) => {
         try {
             await runtime.start();
+            await dispatch(attempt(clearAfterExit()));
             await dispatch(restoreTabs());
         } catch (error) {
             services.logger.error('The app could not start', error);

@@ -1,6 +1,7 @@
 import uuid from 'react-native-uuid';
 import { type ClearReach, type HistoryEntry, startOfRange, type TimeRange } from '../../core/library/history';
 import { notice } from '../notice/slice';
+import { eraseHistory } from '../privacy/clearData';
 import type { Thunk } from '../types';
 
 export function deleteHistoryEntry(entry: HistoryEntry): Thunk<Promise<void>> {
@@ -14,7 +15,7 @@ export function deleteHistoryEntry(entry: HistoryEntry): Thunk<Promise<void>> {
 
 export function clearHistory(range: TimeRange, reach: ClearReach, site?: string): Thunk<Promise<void>> {
     return async (dispatch, _, { runtime, services, t }) => {
-        await runtime.visits.clear({ since: startOfRange(range, services.clock.now()), site }, reach);
+        await eraseHistory(runtime, { since: startOfRange(range, services.clock.now()), site }, reach);
         dispatch(notice.actions.shown({ text: t('history.cleared') }));
     };
 }

@@ -1,7 +1,7 @@
-import { displayUrl } from '../../core/address/display';
 import { desktopAddressOf } from '../../core/address/editions';
 import { selectShownUrl } from '../pages/selectors';
 import { openUrl, reload } from '../pages/thunks';
+import { shareLink } from '../privacy/links';
 import { selectActiveSite } from '../settings/selectors';
 import type { Thunk } from '../types';
 
@@ -17,7 +17,7 @@ export function toggleDesktopSite(): Thunk<Promise<void>> {
 }
 
 export function sharePage(): Thunk<Promise<void>> {
-    return (_, getState, { services }) => services.sharing.share(displayUrl(selectShownUrl(getState())));
+    return (dispatch, getState) => dispatch(shareLink(selectShownUrl(getState())));
 }
 
 export function findInPage(): Thunk<Promise<void>> {

@@ -15,6 +15,8 @@ export interface PageState {
     failure: PageFailure | null;
     blockedCount: number;
     iconUrl: string | null;
+    /** The address of a pop-up that was kept shut, for as long as it is on offer. */
+    withheldPopup: string | null;
 }
 
 export const IDLE_PAGE: PageState = {
@@ -25,6 +27,7 @@ export const IDLE_PAGE: PageState = {
     failure: null,
     blockedCount: 0,
     iconUrl: null,
+    withheldPopup: null,
 };
 
 export const pages = createSlice({

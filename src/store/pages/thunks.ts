@@ -1,5 +1,6 @@
 import { destinationOf } from '../../core/address/input';
 import { BLANK_URL, NEW_TAB_URL } from '../../core/address/url';
+import { withSchemeLeftOpen } from '../../core/privacy/addresses';
 import { selectActiveTab, selectTab } from '../tabs/selectors';
 import { openTab, wakeTab } from '../tabs/thunks';
 import { closeActiveTab } from '../tabs/undo';
@@ -23,8 +24,9 @@ export function openUrl(url: string): Thunk<Promise<void>> {
 
 export function submitAddress(input: string): Thunk<Promise<void>> {
     return async (dispatch, getState) => {
+        const { searchTemplate, httpsFirst } = getState().settings;
         if (input.trim() !== '') {
-            await dispatch(openUrl(destinationOf(input, getState().settings.searchTemplate)));
+            await dispatch(openUrl((httpsFirst && withSchemeLeftOpen(input)) || destinationOf(input, searchTemplate)));
         }
     };
 }

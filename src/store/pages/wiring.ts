@@ -21,7 +21,9 @@ export function wirePages({ runtime, dispatch }: Wiring): void {
         change(tabId, { requestedUrl: url === BLANK_URL ? null : url, progress: FIRST_PROGRESS }),
     );
     navigator.events.on('failed', (tabId, failure) => change(tabId, { failure, requestedUrl: null, progress: 1 }));
-    live.events.on('committed', ({ tabId }) => change(tabId, { failure: null, requestedUrl: null, iconUrl: null }));
+    live.events.on('committed', ({ tabId }) =>
+        change(tabId, { failure: null, requestedUrl: null, iconUrl: null, withheldPopup: null }),
+    );
     live.events.on('released', ({ tabId }) => dispatch(pages.actions.released(tabId)));
     port.on('historyChanged', ({ tabId, canGoBack, canGoForward }) => change(tabId, { canGoBack, canGoForward }));
     port.on('progressed', ({ tabId, progress }) =>

@@ -11,6 +11,7 @@ import { notice } from '../../../store/notice/slice';
 import { selectActiveSite } from '../../../store/settings/selectors';
 import type { Dispatch } from '../../../store/types';
 import { PAGE_MARGIN, SPACE } from '../../../theme/tokens';
+import { remedyInWords } from '../../privacy/wording';
 import { useRuleConsent } from './useRuleConsent';
 
 interface PanelProps {
@@ -100,7 +101,7 @@ export function DiagnosisStep({ stage, trial, remedies }: Diagnosis): ReactEleme
     return (
         <Panel title={t('blocker.repair.found')} detail={t('blocker.repair.foundHint', { count: remedies.length })}>
             <Text size="small" face="code" numberOfLines={6} style={styles.remedies}>
-                {remedies.join('\n')}
+                {remedies.map(remedy => remedyInWords(remedy, t)).join('\n')}
             </Text>
             <Button label={t('blocker.repair.save')} onPress={() => save(saveRemedies)} style={styles.button} />
             {question}

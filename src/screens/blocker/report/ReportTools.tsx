@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Dialog, Row, Rows } from '../../../components';
 import { useAttempt } from '../../../hooks/useStore';
 import { startTroubleshooting } from '../../../store/blocker/thunks';
+import { SiteSettingsRow } from '../../privacy/sites/SiteSettingsRow';
 import { PickerRow } from '../picker/PickerRow';
 
 interface ReportToolsProps {
@@ -21,6 +22,7 @@ export function ReportTools({ isBlocking, onOpenBlocker }: ReportToolsProps): Re
             <Rows>
                 {isBlocking && <PickerRow />}
                 <Row icon="repair" title={t('blocker.repair.title')} onPress={() => setExplaining(true)} />
+                <SiteSettingsRow />
                 <Row icon="list" title={t('blocker.title')} onPress={onOpenBlocker} />
             </Rows>
             {isExplaining && (
