@@ -1,7 +1,8 @@
 import type { i18n as I18n } from 'i18next';
 import { DEFAULTS, type Defaults } from './constants/defaults';
 import { createI18n } from './locales';
-import { createRuntime } from './runtime';
+import { createRuntime, type Runtime } from './runtime';
+import { overseen } from './runtime/overseen';
 import type { Services } from './services';
 import { createStorage } from './storage';
 import { type AppStore, createStore } from './store';
@@ -16,10 +17,11 @@ export interface WinnowApp extends Environment {
 }
 
 /** Builds and starts the app. Each entry point calls this once; it runs with no screen mounted. */
-export function createApp(services: Services, defaults: Defaults = DEFAULTS): WinnowApp {
+export function createApp(given: Services, defaults: Defaults = DEFAULTS): WinnowApp {
     const i18n = createI18n();
+    const services = overseen(given, () => runtime);
     const storage = createStorage(services);
-    const runtime = createRuntime(services, storage, defaults);
+    const runtime: Runtime = createRuntime(services, storage, defaults);
     const environment = { services, storage, runtime, t: i18n.getFixedT(null, 'translation') };
     const store = createStore(environment);
     return { ...environment, store, i18n, started: store.dispatch(start()) };

@@ -38,6 +38,8 @@ NativeModules.RNDeviceInfo = nativeSide('RNDeviceInfo');
 // The battery's events come from the native module itself, which the library's mock leaves out.
 NativeModules.RNDeviceInfo = nativeSide('RNDeviceInfo');
 
+NativeModules.ReactNativeBiometrics = nativeSide('ReactNativeBiometrics');
+
 const { getEnforcing } = TurboModuleRegistry;
 jest.spyOn(TurboModuleRegistry, 'getEnforcing').mockImplementation(name =>
     /^(Winnow|RNCWebView|RNDocumentPicker)/.test(name) ? nativeSide(name) : getEnforcing(name),

@@ -5,7 +5,7 @@ import type { PanelProps } from './panel/Group';
 
 /** The phone, and the panel beside it. */
 export function Desk({ app, phone }: PanelProps): ReactElement {
-    const { isRotated, inForeground, isConnected } = useSyncExternalStore(
+    const { isRotated, inForeground, isConnected, isHiddenFromSwitcher } = useSyncExternalStore(
         listener => phone.conditions.watch(listener),
         () => phone.now,
     );
@@ -15,8 +15,11 @@ export function Desk({ app, phone }: PanelProps): ReactElement {
             <main className={isRotated ? 'phone rotated' : 'phone'}>
                 {screen}
                 {!inForeground && (
-                    <div className="phone-cover" onClick={() => phone.set({ inForeground: true })}>
+                    <div
+                        className={isHiddenFromSwitcher ? 'phone-cover blank' : 'phone-cover'}
+                        onClick={() => phone.set({ inForeground: true })}>
                         The app is in the background. Click to return to it.
+                        {isHiddenFromSwitcher && <p>The app switcher has no picture of it.</p>}
                     </div>
                 )}
                 {!isConnected && (

@@ -47,6 +47,10 @@ body {
     text-align: center;
 }
 
+.phone-cover.blank {
+    background: #000;
+}
+
 .panel {
     width: 280px;
     max-height: calc(100vh - 32px);

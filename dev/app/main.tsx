@@ -11,7 +11,7 @@ const phone = new Phone(Number(query.get('device')) || 1, query.getAll('without'
 // A reload kills the app, but the phone around it goes on.
 phone.set({ ...JSON.parse(sessionStorage.getItem('phone') ?? '{}'), inForeground: true, isConnected: true });
 phone.conditions.watch(conditions => sessionStorage.setItem('phone', JSON.stringify(conditions)));
-phone.set({ systemShows: '', notification: '' });
+phone.set({ systemShows: '', notification: '', ownerQuestion: null, isHiddenFromSwitcher: false });
 
 const link = await connectToHost(phone.number, () => phone.set({ isConnected: false }));
 const app = createApp(createStandIns(link, phone), DEMO_DEFAULTS);

@@ -33,13 +33,20 @@ export interface Conditions {
     holdsSpeech: boolean;
     utterance: Utterance | null;
     deniedPermissions: SystemPermission[];
+    /** What keeps the phone itself shut. A fingerprint needs a screen lock too. */
+    guard: 'fingerprint' | 'screenLock' | 'none';
+    ownerQuestion: { by: 'sensor' | 'screenLock'; title: string } | null;
+    isHiddenFromSwitcher: boolean;
     /** The last thing that the app asked the operating system to show. */
     systemShows: string;
 }
 
 /** What a phone would supply from outside the app. The panel sets it, and the stand-ins pass it on. */
 export class Phone {
-    readonly events = createNanoEvents<{ handover: (handover: Handover) => void }>();
+    readonly events = createNanoEvents<{
+        handover: (handover: Handover) => void;
+        ownerAnswered: (isOwner: boolean) => void;
+    }>();
     readonly backListeners = new Set<() => boolean>();
     readonly conditions = new Watched<Conditions>({
         connection: 'unmetered',
@@ -60,6 +67,9 @@ export class Phone {
         holdsSpeech: false,
         utterance: null,
         deniedPermissions: [],
+        guard: 'fingerprint',
+        ownerQuestion: null,
+        isHiddenFromSwitcher: false,
         systemShows: '',
     });
 

@@ -7,6 +7,7 @@ import BatteryLow from 'lucide-react-native/icons/battery-low';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Camera from 'lucide-react-native/icons/camera';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -19,6 +20,7 @@ import Cookie from 'lucide-react-native/icons/cookie';
 import Copy from 'lucide-react-native/icons/copy';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Crosshair from 'lucide-react-native/icons/crosshair';
+import Delete from 'lucide-react-native/icons/delete';
 import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ExternalLink from 'lucide-react-native/icons/external-link';
@@ -77,6 +79,7 @@ import Square from 'lucide-react-native/icons/square';
 import SquarePlus from 'lucide-react-native/icons/square-plus';
 import Star from 'lucide-react-native/icons/star';
 import TextSearch from 'lucide-react-native/icons/text-search';
+import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Upload from 'lucide-react-native/icons/upload';
@@ -97,6 +100,7 @@ export const ICONS = {
     assistant: Sparkles,
     back: ChevronLeft,
     backgroundTab: CopyPlus,
+    backspace: Delete,
     battery: BatteryLow,
     block: Ban,
     bookmark: Bookmark,
@@ -168,10 +172,12 @@ export const ICONS = {
     speak: Volume2,
     split: Rows2,
     star: Star,
+    statistics: ChartColumn,
     subtract: Minus,
     tabs: Square,
     test: FlaskConical,
     textSize: ALargeSmall,
+    timer: Timer,
     toolbar: PanelBottom,
     torch: Flashlight,
     unlocked: LockOpen,

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { DOWNLOAD_SETTINGS } from './downloads/rules';
+import { LOCK_SETTINGS } from './lock/rules';
 import { DATA_KINDS } from './privacy/dataKinds';
 import { PROTECTION_SETTINGS } from './privacy/protections';
 import { READER_SETTINGS } from './reader/settings';
@@ -38,7 +39,9 @@ export const SettingsSchema = v.object({
     blockingEnabled: v.boolean(),
     clearOnExit: v.array(v.picklist(DATA_KINDS)),
     ...PROTECTION_SETTINGS,
+    statsEnabled: v.boolean(),
     ...DOWNLOAD_SETTINGS,
+    ...LOCK_SETTINGS,
     ...READER_SETTINGS,
 });
 

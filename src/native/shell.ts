@@ -24,6 +24,7 @@ export const shell: Shell = {
         const subscription = BackHandler.addEventListener('hardwareBackPress', listener);
         return () => subscription.remove();
     },
+    leave: () => BackHandler.exitApp(),
     onHandover(listener) {
         async function deliver(): Promise<void> {
             const waiting = await NativeShell.takeHandovers();

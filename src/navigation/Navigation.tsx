@@ -3,7 +3,7 @@ import { addListener, type UnsubscribeListener } from '@reduxjs/toolkit';
 import { type ReactElement, useEffect, useMemo } from 'react';
 import { OverlayHost } from '../components';
 import { useTheme } from '../context/ThemeContext';
-import { useAppDispatch } from '../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import { Notices } from '../screens/shell/Notices';
 import { ScriptReview } from '../screens/userscripts/review/ScriptReview';
 import { browserWanted } from '../store/overlay/slice';
@@ -13,6 +13,7 @@ import { Screens } from './Screens';
 export function Navigation(): ReactElement {
     const { scheme, page } = useTheme();
     const dispatch = useAppDispatch();
+    const isOpen = useAppSelector(state => state.lock === 'open');
     const navigation = useNavigationContainerRef();
     const theme = useMemo(
         () => ({ ...DefaultTheme, dark: scheme === 'dark', colors: { ...DefaultTheme.colors, background: page } }),
@@ -34,7 +35,8 @@ export function Navigation(): ReactElement {
                 <Screens />
                 <ScriptReview />
             </OverlayHost>
-            <Notices />
+            {/* A notice waits for the lock to open, so it is neither read out nor missed. */}
+            {isOpen && <Notices />}
         </NavigationContainer>
     );
 }

@@ -5,6 +5,7 @@ import { CrashGuard } from '../components';
 import { ThemeContext } from '../context/ThemeContext';
 import { useEnvironment } from '../hooks/useEnvironment';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
+import { LockGate } from '../screens/lock/LockGate';
 import { Trouble } from '../screens/shell/Trouble';
 import { start } from '../store/launch/thunks';
 import { createTheme, type Theme } from '../theme/palette';
@@ -32,7 +33,11 @@ export function Root(): ReactElement {
                     <CrashGuard
                         onCrash={error => services.logger.error('A screen failed to render', error)}
                         renderFallback={retry => <Trouble kind="crashed" onRetry={retry} />}>
-                        {launch === 'ready' && <Navigation />}
+                        {launch === 'ready' && (
+                            <LockGate>
+                                <Navigation />
+                            </LockGate>
+                        )}
                         {launch !== 'ready' && launch !== 'starting' && (
                             <Trouble kind={launch} onRetry={() => dispatch(start())} />
                         )}

@@ -13,11 +13,13 @@ import { MoveBookmarkScreen } from '../screens/bookmarks/MoveBookmarkScreen';
 import { BrowserScreen } from '../screens/browser/BrowserScreen';
 import { LayoutScreen } from '../screens/customise/LayoutScreen';
 import { NewTabEditorScreen } from '../screens/customise/NewTabEditorScreen';
+import { DiagnosticsScreen } from '../screens/diagnostics/DiagnosticsScreen';
 import { DownloadRulesScreen } from '../screens/downloads/DownloadRulesScreen';
 import { DownloadsScreen } from '../screens/downloads/DownloadsScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { LicenceScreen } from '../screens/licences/LicenceScreen';
 import { LicencesScreen } from '../screens/licences/LicencesScreen';
+import { AppLockScreen } from '../screens/lock/AppLockScreen';
 import { ClearDataScreen } from '../screens/privacy/clear/ClearDataScreen';
 import { ClearOnExitScreen } from '../screens/privacy/clear/ClearOnExitScreen';
 import { ProtectionsScreen } from '../screens/privacy/ProtectionsScreen';
@@ -44,11 +46,13 @@ export function Screens(): ReactElement {
             <Stack.Screen name="Browser" component={BrowserScreen} />
             <Stack.Screen name="AddressTest" getComponent={() => AddressTestScreen} />
             <Stack.Screen name="AllowedSites" getComponent={() => AllowedSitesScreen} />
+            <Stack.Screen name="AppLock" getComponent={() => AppLockScreen} />
             <Stack.Screen name="Blocker" getComponent={() => BlockerScreen} />
             <Stack.Screen name="Bookmarks" getComponent={() => BookmarksScreen} />
             <Stack.Screen name="ClearData" getComponent={() => ClearDataScreen} />
             <Stack.Screen name="ClearOnExit" getComponent={() => ClearOnExitScreen} />
             <Stack.Screen name="CustomRules" getComponent={() => CustomRulesScreen} />
+            <Stack.Screen name="Diagnostics" getComponent={() => DiagnosticsScreen} />
             <Stack.Screen name="DownloadRules" getComponent={() => DownloadRulesScreen} />
             <Stack.Screen name="Downloads" getComponent={() => DownloadsScreen} />
             <Stack.Screen name="EditBookmark" getComponent={() => EditBookmarkScreen} />

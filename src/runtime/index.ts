@@ -14,9 +14,12 @@ import { ruleSuspects } from './blocker/ruleSuspects';
 import { askAboutSubscribeLinks } from './blocker/subscribeLinks';
 import { Troubleshooter } from './blocker/troubleshooter';
 import { WeeklyCount } from './blocker/weeklyCount';
+import { Diagnostics } from './diagnostics';
 import { createDownloading, type Downloading } from './downloads';
 import { SiteIcons } from './library/siteIcons';
 import { Visits } from './library/visits';
+import { AppLock } from './lock/appLock';
+import { Switcher } from './lock/switcher';
 import { createWeb, type Web } from './pages';
 import { createPageTools, type PageTools } from './pageTools';
 import { createPrivacy, type Privacy } from './privacy';
@@ -40,8 +43,10 @@ export interface Runtime extends Downloading {
     blocker: Blocker;
     cosmetics: Cosmetics;
     customRules: CustomRules;
+    diagnostics: Diagnostics;
     keepsakes: Keepsakes;
     lists: FilterLists;
+    lock: AppLock;
     narrator: Narrator;
     pageTools: PageTools;
     picker: ElementPicker;
@@ -52,6 +57,7 @@ export interface Runtime extends Downloading {
     settings: LiveSettings;
     siteIcons: SiteIcons;
     sites: Sites;
+    switcher: Switcher;
     sync: Sync;
     troubleshooter: Troubleshooter;
     userscripts: Userscripts;
@@ -64,6 +70,7 @@ export function createRuntime(services: Services, storage: Storage, defaults: De
     const settings = new LiveSettings(storage.settings, services.clock, defaults.settings);
     const sites = new Sites(storage.sites, services.clock);
     const prompts = new Prompts();
+    const switcher = new Switcher(services.curtain);
     const web = createWeb(services, sites, prompts);
     settings.watch(() => web.setup.applyToAll());
 
@@ -114,8 +121,10 @@ export function createRuntime(services: Services, storage: Storage, defaults: De
         blocker,
         cosmetics,
         customRules,
+        diagnostics: new Diagnostics(storage.diagnostics, services),
         keepsakes: new Keepsakes(web, storage.tabs),
         lists,
+        lock: new AppLock(services, settings, switcher),
         narrator: new Narrator(services.speech, settings, web.pages),
         pageTools: createPageTools({ web, prompts, settings, sites, services }),
         picker: new ElementPicker(web),
@@ -126,6 +135,7 @@ export function createRuntime(services: Services, storage: Storage, defaults: De
         settings,
         siteIcons: new SiteIcons(storage, blocker, services),
         sites,
+        switcher,
         sync,
         troubleshooter: new Troubleshooter(web, [
             ruleSuspects({ blocker, cosmetics, customRules, reports }),

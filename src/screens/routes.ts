@@ -2,12 +2,14 @@
 export type Routes = {
     AddressTest: undefined;
     AllowedSites: undefined;
+    AppLock: undefined;
     Blocker: undefined;
     Bookmarks: { folderId: string } | undefined;
     Browser: undefined;
     ClearData: { site: string } | undefined;
     ClearOnExit: undefined;
     CustomRules: undefined;
+    Diagnostics: undefined;
     DownloadRules: undefined;
     Downloads: undefined;
     EditBookmark: { id: string };

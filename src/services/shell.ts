@@ -12,6 +12,8 @@ export interface Shell {
     onForegroundChange(listener: (inForeground: boolean) => void): Unsubscribe;
     /** The newest listener is asked first. If none returns true, the app is left. */
     onBack(listener: () => boolean): Unsubscribe;
+    /** Leaves the app, as a Back that nothing takes does. */
+    leave(): void;
     /** Also delivers what arrived before the call, such as the link that started the app. */
     onHandover(listener: (handover: Handover) => void): Unsubscribe;
     openDefaultBrowserSettings(): Promise<void>;

@@ -1,6 +1,7 @@
 import type { Services } from '../services';
 import { BlockedCountsRepository } from './blockedCounts';
 import { CustomRulesRepository } from './customRules';
+import { DiagnosticsRepository } from './diagnostics';
 import { DownloadsRepository } from './downloads';
 import { FilterListsRepository } from './filterLists';
 import { BookmarksRepository } from './library/bookmarks';
@@ -22,6 +23,7 @@ export interface Storage {
     blockedCounts: BlockedCountsRepository;
     bookmarks: BookmarksRepository;
     customRules: CustomRulesRepository;
+    diagnostics: DiagnosticsRepository;
     downloads: DownloadsRepository;
     filterLists: FilterListsRepository;
     history: HistoryRepository;
@@ -48,6 +50,7 @@ export function createStorage({ sql, keyValues }: Pick<Services, 'sql' | 'keyVal
         blockedCounts: new BlockedCountsRepository(database),
         bookmarks: new BookmarksRepository(database),
         customRules: new CustomRulesRepository(database),
+        diagnostics: new DiagnosticsRepository(database),
         downloads: new DownloadsRepository(database),
         filterLists: new FilterListsRepository(database, keyValues),
         history: new HistoryRepository(database),

@@ -1,7 +1,9 @@
 import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
 import { wireBlocker } from './blocker/wiring';
+import { wireDiagnostics } from './diagnostics/wiring';
 import { wireDownloads } from './downloads/wiring';
 import { wireLibrary } from './library/wiring';
+import { wireLock } from './lock/wiring';
 import { reportFailure } from './notice/thunks';
 import { wirePages } from './pages/wiring';
 import { wirePageTools } from './pageTools/wiring';
@@ -36,8 +38,10 @@ export function createStore(environment: Environment): AppStore {
     const { dispatch, getState } = store;
     const wiring: Wiring = { ...environment, dispatch, getState, listen: listeners.startListening };
     wireBlocker(wiring);
+    wireDiagnostics(wiring);
     wireDownloads(wiring);
     wireLibrary(wiring);
+    wireLock(wiring);
     wirePages(wiring);
     wirePageTools(wiring);
     wirePicker(wiring);

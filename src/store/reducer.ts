@@ -2,6 +2,7 @@ import { combineReducers } from '@reduxjs/toolkit';
 import { blockerReducer } from './blocker/slice';
 import { downloads } from './downloads/slice';
 import { launch } from './launch/slice';
+import { lock } from './lock/slice';
 import { notice } from './notice/slice';
 import { overlay } from './overlay/slice';
 import { pages, prompts, views } from './pages/slice';
@@ -18,6 +19,7 @@ export const reducer = combineReducers({
     connections: connections.reducer,
     downloads,
     launch: launch.reducer,
+    lock: lock.reducer,
     narration: narration.reducer,
     notice: notice.reducer,
     overlay: overlay.reducer,

@@ -4,6 +4,7 @@ import { ClockGroup } from './ClockGroup';
 import { DeviceGroup } from './DeviceGroup';
 import { GoogleGroup } from './GoogleGroup';
 import type { PanelProps } from './Group';
+import { LockGroup } from './LockGroup';
 import { PowerGroup } from './PowerGroup';
 import { SitesGroup } from './SitesGroup';
 import { SpeechGroup } from './SpeechGroup';
@@ -16,6 +17,7 @@ export function Panel(props: PanelProps): ReactElement {
             <SitesGroup {...props} />
             <GoogleGroup {...props} />
             <DeviceGroup {...props} />
+            <LockGroup {...props} />
             <PowerGroup {...props} />
             <ClockGroup {...props} />
             <SystemGroup {...props} />

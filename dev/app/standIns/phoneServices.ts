@@ -73,6 +73,7 @@ export function createPhoneServices(
                 phone.backListeners.add(listener);
                 return () => phone.backListeners.delete(listener);
             },
+            leave: () => phone.set({ inForeground: false }),
             onHandover: listener => phone.events.on('handover', listener),
             openDefaultBrowserSettings: () => show('The choice of a default browser'),
             async openInApp(url, packageName) {

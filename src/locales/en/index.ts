@@ -2,10 +2,12 @@ import { blocker } from './blocker';
 import { browser } from './browser';
 import { common } from './common';
 import { customise } from './customise';
+import { diagnostics } from './diagnostics';
 import { downloads } from './downloads';
 import { editor } from './editor';
 import { address, bookmarks, history, library } from './library';
 import { licences } from './licences';
+import { lock } from './lock';
 import { pageTools } from './pageTools';
 import { permissions } from './permissions';
 import { picker } from './picker';
@@ -24,11 +26,13 @@ export const en = {
     browser,
     common,
     customise,
+    diagnostics,
     downloads,
     editor,
     history,
     library,
     licences,
+    lock,
     pageTools,
     permissions,
     picker,

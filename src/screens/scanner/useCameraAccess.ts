@@ -1,11 +1,13 @@
 import { useEffect, useState } from 'react';
 import { useEnvironment } from '../../hooks/useEnvironment';
+import { useAppSelector } from '../../hooks/useStore';
 
 /** Whether the camera may run now. It is asked anew on each return to the app, as from the phone's settings. */
 export function useCameraAccess(): 'waiting' | 'granted' | 'denied' {
     const { permissions, shell } = useEnvironment().services;
     const [isGranted, setGranted] = useState<boolean | null>(null);
     const [inForeground, setInForeground] = useState(true);
+    const isUnlocked = useAppSelector(state => state.lock === 'open');
 
     useEffect(() => {
         void permissions.request('camera').then(setGranted);
@@ -21,5 +23,5 @@ export function useCameraAccess(): 'waiting' | 'granted' | 'denied' {
     if (isGranted === false) {
         return 'denied';
     }
-    return isGranted && inForeground ? 'granted' : 'waiting';
+    return isGranted && inForeground && isUnlocked ? 'granted' : 'waiting';
 }

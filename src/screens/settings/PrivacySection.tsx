@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row, Rows, Section } from '../../components';
 import { useSetting } from '../../hooks/useSetting';
+import { DiagnosticsRow } from '../diagnostics/DiagnosticsRow';
+import { AppLockRow } from '../lock/AppLockRow';
 
 /** The ways in to the protections, the sites' settings and clearing. */
 export function PrivacySection(): ReactElement {
@@ -36,6 +38,8 @@ export function PrivacySection(): ReactElement {
                     detail={clearedOnExit.map(kind => t(`privacy.clear.names.${kind}`)).join(', ') || t('common.off')}
                     onPress={() => navigation.navigate('ClearOnExit')}
                 />
+                <AppLockRow />
+                <DiagnosticsRow />
             </Rows>
         </Section>
     );

@@ -17,7 +17,10 @@ export function start(): Thunk<Promise<void>> {
             return;
         }
         dispatch(launch.actions.reached('ready'));
-        services.shell.onHandover(handover => dispatch(attempt(openHandover(handover))));
+        services.shell.onHandover(async handover => {
+            await runtime.lock.whenOpen();
+            await dispatch(attempt(openHandover(handover)));
+        });
         await services.scheduler.yield();
         await dispatch(attempt(() => runtime.catchUp()));
     };
