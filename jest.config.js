@@ -1,4 +1,14 @@
-const ES_MODULES_ONLY = ['mime', 'pretty-bytes', '@exodus', '@noble', 'css-what', 'entities', 'nanoevents', 'qr/'];
+const ES_MODULES_ONLY = [
+    'markdown-parser',
+    'mime',
+    'pretty-bytes',
+    '@exodus',
+    '@noble',
+    'css-what',
+    'entities',
+    'nanoevents',
+    'qr/',
+];
 const NEED_BABEL = [
     ...ES_MODULES_ONLY,
     '[^/]*react-native',

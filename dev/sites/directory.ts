@@ -9,4 +9,5 @@ export const DEMO_SITES = {
 export const TEST_LOGINS = {
     'Island Forum': { user: 'ann', password: 'low-tide' },
     'Harbour Office': { user: 'erlend', password: 'slack-water' },
+    'Assistant, as OpenAI': { key: 'sk-spring-tide', modelName: 'demo', baseUrl: 'http://ai.localhost/v1' },
 };

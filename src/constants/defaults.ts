@@ -50,6 +50,8 @@ export const DEFAULTS: Defaults = {
         newTabSections: ['shortcuts', 'bookmarks', 'blocked'],
         newTabTiles: [],
         syncCategories: ['bookmarks', 'settings', 'userscripts'],
+        assistantModelId: null,
+        assistantLanguage: '',
         blockingEnabled: true,
         blockThirdPartyCookies: true,
         httpsFirst: true,

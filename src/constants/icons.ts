@@ -13,6 +13,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Cloud from 'lucide-react-native/icons/cloud';
 import Code from 'lucide-react-native/icons/code';
@@ -172,6 +173,7 @@ export const ICONS = {
     speak: Volume2,
     split: Rows2,
     star: Star,
+    stop: CircleStop,
     statistics: ChartColumn,
     subtract: Minus,
     tabs: Square,

@@ -36,6 +36,9 @@ export const SettingsSchema = v.object({
     newTabSections: v.array(v.string()),
     newTabTiles: v.pipe(v.array(ShortcutSchema), v.maxLength(SHORTCUT_LIMIT)),
     syncCategories: v.array(v.picklist(CATEGORIES)),
+    assistantModelId: v.nullable(v.string()),
+    /** As the user typed it. Empty stands for the phone's. */
+    assistantLanguage: v.string(),
     blockingEnabled: v.boolean(),
     clearOnExit: v.array(v.picklist(DATA_KINDS)),
     ...PROTECTION_SETTINGS,

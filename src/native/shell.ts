@@ -36,6 +36,10 @@ export const shell: Shell = {
     },
     openDefaultBrowserSettings: () => NativeShell.openDefaultBrowserSettings(),
     openInApp: (url, packageName) => NativeShell.openInApp(url, packageName),
+    // On iOS the locale is narrowed to the languages that the app is translated into.
+    language: () =>
+        (Platform.OS === 'ios' && Settings.get('AppleLanguages')?.[0]) ||
+        Intl.DateTimeFormat().resolvedOptions().locale,
     tick: () => NativeShell.tick(),
     setKeyboardLearning: allowed => NativeShell.setKeyboardLearning(allowed),
 };

@@ -1,5 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { ChatsScreen } from '../screens/assistant/ChatsScreen';
+import { ModelScreen } from '../screens/assistant/models/ModelScreen';
+import { ModelsScreen } from '../screens/assistant/models/ModelsScreen';
+import { PromptScreen } from '../screens/assistant/prompts/PromptScreen';
+import { PromptsScreen } from '../screens/assistant/prompts/PromptsScreen';
 import { BlockerScreen } from '../screens/blocker/BlockerScreen';
 import { FilterListScreen } from '../screens/blocker/lists/FilterListScreen';
 import { ListCatalogueScreen } from '../screens/blocker/lists/ListCatalogueScreen';
@@ -49,6 +54,7 @@ export function Screens(): ReactElement {
             <Stack.Screen name="AppLock" getComponent={() => AppLockScreen} />
             <Stack.Screen name="Blocker" getComponent={() => BlockerScreen} />
             <Stack.Screen name="Bookmarks" getComponent={() => BookmarksScreen} />
+            <Stack.Screen name="Chats" getComponent={() => ChatsScreen} />
             <Stack.Screen name="ClearData" getComponent={() => ClearDataScreen} />
             <Stack.Screen name="ClearOnExit" getComponent={() => ClearOnExitScreen} />
             <Stack.Screen name="CustomRules" getComponent={() => CustomRulesScreen} />
@@ -62,9 +68,13 @@ export function Screens(): ReactElement {
             <Stack.Screen name="Licences" getComponent={() => LicencesScreen} />
             <Stack.Screen name="Layout" getComponent={() => LayoutScreen} />
             <Stack.Screen name="ListCatalogue" getComponent={() => ListCatalogueScreen} />
+            <Stack.Screen name="Model" getComponent={() => ModelScreen} />
+            <Stack.Screen name="Models" getComponent={() => ModelsScreen} />
             <Stack.Screen name="MoveBookmark" getComponent={() => MoveBookmarkScreen} />
             <Stack.Screen name="NewTabEditor" getComponent={() => NewTabEditorScreen} />
             <Stack.Screen name="Protections" getComponent={() => ProtectionsScreen} />
+            <Stack.Screen name="Prompt" getComponent={() => PromptScreen} />
+            <Stack.Screen name="Prompts" getComponent={() => PromptsScreen} />
             <Stack.Screen name="Reader" getComponent={() => ReaderScreen} />
             <Stack.Screen name="Requests" getComponent={() => RequestsScreen} />
             <Stack.Screen name="Scanner" getComponent={() => ScannerScreen} />

@@ -1,6 +1,7 @@
 import type { Defaults } from '../constants/defaults';
 import type { Services } from '../services';
 import type { Storage } from '../storage';
+import { type Assistant, createAssistant } from './assistant';
 import { Blocker, platformOf } from './blocker/blocker';
 import { Cosmetics } from './blocker/cosmetics';
 import { CustomRules } from './blocker/customRules';
@@ -40,6 +41,7 @@ export interface Runtime extends Downloading {
     /** Begins what can wait until the first screen shows. */
     catchUp(): Promise<void>;
     activity: Activity;
+    assistant: Assistant;
     blocker: Blocker;
     cosmetics: Cosmetics;
     customRules: CustomRules;
@@ -91,6 +93,7 @@ export function createRuntime(services: Services, storage: Storage, defaults: De
         }
         return page && request.isMainFrame ? web.navigator.judgeDocument(page, request) : blocker.judge(request, page);
     });
+    const assistant = createAssistant(services, storage.assistant, web.pages);
     const downloading = createDownloading(services, storage, web, settings, sites);
     const userscripts = new Userscripts({ services, storage, web, prompts, downloads: downloading.downloads });
     const sync = new Sync(storage, { settings, sites, customRules, lists, userscripts }, services);
@@ -110,6 +113,7 @@ export function createRuntime(services: Services, storage: Storage, defaults: De
         },
         async catchUp() {
             await Promise.all([
+                assistant.load(),
                 downloading.downloads.load(),
                 blocker.settled(),
                 keepListsFresh(lists, settings, services),
@@ -118,6 +122,7 @@ export function createRuntime(services: Services, storage: Storage, defaults: De
             ]);
         },
         activity: new Activity(web),
+        assistant,
         blocker,
         cosmetics,
         customRules,

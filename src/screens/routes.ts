@@ -1,3 +1,5 @@
+import type { Errand } from '../store/assistant/asking';
+
 /** Each screen, and what it is opened with. */
 export type Routes = {
     AddressTest: undefined;
@@ -6,6 +8,7 @@ export type Routes = {
     Blocker: undefined;
     Bookmarks: { folderId: string } | undefined;
     Browser: undefined;
+    Chats: undefined;
     ClearData: { site: string } | undefined;
     ClearOnExit: undefined;
     CustomRules: undefined;
@@ -19,9 +22,13 @@ export type Routes = {
     Licences: undefined;
     Layout: { setting: 'toolbar' | 'menu' | 'linkMenu' };
     ListCatalogue: undefined;
+    Model: { id?: string; errand?: Errand; lacksKey?: boolean };
+    Models: { errand?: Errand };
     MoveBookmark: { id: string };
     NewTabEditor: undefined;
     Protections: undefined;
+    Prompt: { id?: string };
+    Prompts: undefined;
     Reader: { tabId: string; aloud: boolean };
     Requests: undefined;
     Scanner: undefined;

@@ -19,6 +19,8 @@ export interface Shell {
     openDefaultBrowserSettings(): Promise<void>;
     /** Hands an address to an app that takes links from the web. False if none does. iOS has no package names. */
     openInApp(url: string, packageName: string | null): Promise<boolean>;
+    /** The language that the phone is set to, as a tag such as pt-BR. */
+    language(): string;
     /** A light haptic tick. */
     tick(): void;
     /** Says whether the keyboard may remember what is typed into the field of ours that has the focus. */

@@ -1,4 +1,5 @@
 import type { Services } from '../services';
+import { type AssistantStorage, createAssistantStorage } from './assistant';
 import { BlockedCountsRepository } from './blockedCounts';
 import { CustomRulesRepository } from './customRules';
 import { DiagnosticsRepository } from './diagnostics';
@@ -20,6 +21,7 @@ import { UserscriptsRepository } from './userscripts';
 export interface Storage {
     /** Has to finish before any repository is used. */
     prepare(): Promise<void>;
+    assistant: AssistantStorage;
     blockedCounts: BlockedCountsRepository;
     bookmarks: BookmarksRepository;
     customRules: CustomRulesRepository;
@@ -47,6 +49,7 @@ export function createStorage({ sql, keyValues }: Pick<Services, 'sql' | 'keyVal
             await database.query('PRAGMA secure_delete = ON');
             await migrate(database);
         },
+        assistant: createAssistantStorage(database),
         blockedCounts: new BlockedCountsRepository(database),
         bookmarks: new BookmarksRepository(database),
         customRules: new CustomRulesRepository(database),

@@ -1,4 +1,5 @@
 import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
+import { wireAssistant } from './assistant/wiring';
 import { wireBlocker } from './blocker/wiring';
 import { wireDiagnostics } from './diagnostics/wiring';
 import { wireDownloads } from './downloads/wiring';
@@ -37,6 +38,7 @@ export function createStore(environment: Environment): AppStore {
 
     const { dispatch, getState } = store;
     const wiring: Wiring = { ...environment, dispatch, getState, listen: listeners.startListening };
+    wireAssistant(wiring);
     wireBlocker(wiring);
     wireDiagnostics(wiring);
     wireDownloads(wiring);

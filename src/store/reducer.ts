@@ -1,4 +1,5 @@
 import { combineReducers } from '@reduxjs/toolkit';
+import { assistant } from './assistant/slice';
 import { blockerReducer } from './blocker/slice';
 import { downloads } from './downloads/slice';
 import { launch } from './launch/slice';
@@ -15,6 +16,7 @@ import { tabGroups, tabs } from './tabs/slice';
 import { userscripts } from './userscripts/slice';
 
 export const reducer = combineReducers({
+    assistant,
     blocker: blockerReducer,
     connections: connections.reducer,
     downloads,

@@ -81,6 +81,7 @@ export function createPhoneServices(
                 await (isTaken && show(`${packageName ?? 'Another app'} with ${url}`));
                 return isTaken;
             },
+            language: () => navigator.language,
             tick() {},
             setKeyboardLearning: keyboardLearns => phone.set({ keyboardLearns }),
         },

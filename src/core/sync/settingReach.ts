@@ -3,6 +3,8 @@ import type { Settings } from '../settings';
 /** Which settings may leave the device, in sync or in a backup. The others are not taken from a file either. */
 const SETTING_REACH: Record<keyof Settings, 'shared' | 'device'> = {
     accent: 'shared',
+    assistantLanguage: 'shared',
+    assistantModelId: 'device',
     blockingEnabled: 'shared',
     blockThirdPartyCookies: 'shared',
     cleanLinks: 'shared',

@@ -7,6 +7,7 @@ export const browser = {
         back: 'Back',
         forward: 'Forward',
         home: 'Home',
+        assistant: 'Assistant',
         menu: 'Menu',
         tabs: 'Tabs',
         newTab: 'New tab',

@@ -1,3 +1,4 @@
+import { assistant } from './assistant';
 import { blocker } from './blocker';
 import { browser } from './browser';
 import { common } from './common';
@@ -21,6 +22,7 @@ import { userscripts } from './userscripts';
 
 export const en = {
     address,
+    assistant,
     blocker,
     bookmarks,
     browser,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { overlay } from '../../store/overlay/slice';
 import { AddressEditor } from '../address/AddressEditor';
+import { AssistantSheet } from '../assistant/sheet/AssistantSheet';
 import { ReportSheet } from '../blocker/report/ReportSheet';
 import { TextSizeSheet } from '../pageTools/TextSizeSheet';
 import { MenuSheet } from './MenuSheet';
@@ -19,6 +20,8 @@ export function BrowserOverlays(): ReactElement | null {
     switch (open?.kind) {
         case 'address':
             return <AddressEditor onClose={close} />;
+        case 'assistant':
+            return <AssistantSheet onClose={close} />;
         case 'menu':
             return <MenuSheet onClose={close} />;
         case 'report':

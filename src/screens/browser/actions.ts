@@ -1,6 +1,7 @@
 import type { NavigationProp } from '@react-navigation/native';
 import type { IconName } from '../../constants/icons';
 import { isWebUrl } from '../../core/address/url';
+import { openAssistant } from '../../store/assistant/sheet';
 import { bookmarkPage, selectBookmarkableUrl } from '../../store/library/bookmarks';
 import { overlay } from '../../store/overlay/slice';
 import { selectPage } from '../../store/pages/selectors';
@@ -53,6 +54,7 @@ const REGISTRY = {
         run: ({ dispatch }) => dispatch(goForward()),
     },
     home: { icon: 'home', run: ({ dispatch }) => dispatch(goHome()) },
+    assistant: { icon: 'assistant', run: ({ dispatch }) => dispatch(openAssistant()) },
     menu: { icon: 'menu', run: ({ dispatch }) => dispatch(overlay.actions.opened({ kind: 'menu' })) },
     tabs: {
         icon: 'tabs',

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row, Rows, Screen, Section } from '../../components';
+import { AssistantSection } from '../assistant/AssistantSection';
 import { AboutSection } from '../licences/AboutSection';
 import { SyncRow } from '../sync/SyncRow';
 import { UserscriptsRow } from '../userscripts/UserscriptsRow';
@@ -38,6 +39,7 @@ export function SettingsScreen(): ReactElement {
             </Section>
             <PrivacySection />
             <GeneralSection />
+            <AssistantSection />
             <AppearanceSection />
             <LayoutSection />
             <AboutSection />

@@ -5,11 +5,12 @@ import { library } from './003-library';
 import { blocker } from './004-blocker';
 import { userscripts } from './005-userscripts';
 import { downloads } from './006-downloads';
+import { assistant } from './007-assistant';
 import { privacy } from './008-privacy';
 import { sync } from './009-sync';
 
 /** The database's `user_version` counts how many of these it has had. A released one never changes. */
-const MIGRATIONS: string[][] = [browser, tabs, library, blocker, userscripts, downloads, privacy, sync];
+const MIGRATIONS: string[][] = [browser, tabs, library, blocker, userscripts, downloads, assistant, privacy, sync];
 
 export class NewerDatabaseError extends Error {}
 

@@ -2,7 +2,12 @@ import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit'
 
 /** What lies over the browser screen, one at a time. */
 export type Overlay =
-    { kind: 'address' } | { kind: 'menu' } | { kind: 'report' } | { kind: 'split' } | { kind: 'textSize' };
+    | { kind: 'address' }
+    | { kind: 'assistant' }
+    | { kind: 'menu' }
+    | { kind: 'report' }
+    | { kind: 'split' }
+    | { kind: 'textSize' };
 
 /** Something is to be shown in the browser, so every screen and sheet above it has to go. */
 export const browserWanted = createAction('browserWanted');
