@@ -1,4 +1,4 @@
-import { AppState, BackHandler, DeviceEventEmitter, Platform } from 'react-native';
+import { AppState, BackHandler, DeviceEventEmitter, Platform, Settings } from 'react-native';
 import type { Handover, Shell } from '../services/shell';
 import NativeShell from './specs/NativeWinnowShell';
 
