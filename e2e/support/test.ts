@@ -30,10 +30,14 @@ export const test = base.extend<{ sites: Sites; host: Host; phone: Phone; second
         await provide(phone);
         expect(phone.errors, 'errors in the app').toEqual([]);
     },
-    async secondPhone({ host, context }, provide) {
+    async secondPhone({ host, browser }, provide) {
+        // As a second tab of one window, it would slow the first to a frame a second.
+        const context = await browser.newContext();
         const phone = await new Phone(await context.newPage(), host, 2).start();
         await provide(phone);
-        expect(phone.errors, 'errors in the second app').toEqual([]);
+        const errors = [...phone.errors];
+        await context.close();
+        expect(errors, 'errors in the second app').toEqual([]);
     },
 });
 
