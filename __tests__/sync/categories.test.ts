@@ -145,6 +145,21 @@ describe('settings', () => {
         expect(b.customRules.value.ruleCount).toBe(2);
     });
 
+    test('a rule that can run code arrives as a comment, and switching it on leaves it on for both', async () => {
+        const { connected, pass } = createWorld();
+        const [a, b] = [await connected(), await connected()];
+        const rule = 'bank.org##+js(trusted-replace-node-text, script, old, new)';
+        await a.customRules.append(rule);
+        await sync(a, b, a);
+        expect([rulesOf(a), b.customRules.value.ruleCount]).toEqual([[rule], 0]);
+        expect(rulesOf(b)[0]).toMatch(/^! From another device.*old, new\)$/);
+
+        pass();
+        await b.customRules.replace(rule, b.customRules.value.rules);
+        await sync(b, a, b);
+        expect([rulesOf(a), rulesOf(b)]).toEqual([[rule], [rule]]);
+    });
+
     test('subscriptions follow, and the defaults of a new phone undo none of them', async () => {
         const { connected, sites, pass } = createWorld();
         const extra = 'http://extra.localhost/list.txt';

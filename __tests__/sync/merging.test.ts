@@ -92,6 +92,22 @@ test('a phone that was away for months revives nothing, and loses no edit or del
     await expectTrees([a, away], ['kept', 'new']);
 });
 
+test('nor does it revive what it had sent just before, without hearing that it had arrived', async () => {
+    const { a, b: away, pass } = await twoPhones();
+    const { intercept } = away.outside;
+    away.outside.intercept = ({ method }, send) => send().then(head => (method === 'PUT' ? Promise.reject() : head));
+    await away.add('stale');
+    await away.sync.syncNow();
+    expect(away.status().problem).toBe('unreachable');
+    away.outside.intercept = intercept;
+    await sync(a);
+    await a.remove('stale');
+    await sync(a);
+    pass(90 * DAY);
+    await sync(away, a);
+    await expectTrees([a, away], []);
+});
+
 test.each([365 * DAY, -365 * DAY])('the later edit wins although one clock is off by %d ms', async clockError => {
     const { a, connected } = await twoPhones('one', 'two');
     const wrong = await connected({ clockError });

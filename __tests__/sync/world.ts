@@ -27,15 +27,18 @@ export function createWorld() {
     sites.add('drive', site => serveDrive(site, drive));
 
     async function openPhone({ clockError = 0, folder = scratchFolder(), lists = [], services = {} } = {}) {
-        const http = new NodeHttp({ sitesPort: sites.port, tls: sites.tls, loopbackOnly: true });
+        const http = new NodeHttp({ sitesPort: sites.port, loopbackOnly: true });
         const events = createNanoEvents();
         const outside = { clockError, connection: 'unmetered', timers: [], errors: [], intercept: (_, go) => go() };
         const now = () => time + outside.clockError;
         const later = () => pass() + outside.clockError;
 
         function send(request) {
+            // A handshake for each request would take most of these tests' time.
+            const url = request.url.replace('https:', 'http:');
             let exchange;
-            const head = (async () => outside.intercept(request, () => (exchange = http.send(request)).head))();
+            const head = (async () =>
+                outside.intercept(request, () => (exchange = http.send({ ...request, url })).head))();
             return {
                 head,
                 readText: () => exchange.readText(),

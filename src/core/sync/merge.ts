@@ -39,8 +39,9 @@ export interface Merged<Item extends Stamped> extends Changes<Item> {
     sentCount: number;
     /** How many of the file's records failed their schema. */
     refusedCount: number;
-    /** What the ledger is to gain and lose, once the file and the device have both been changed. */
-    agreements: Agreement[];
+    /** What the ledger is to gain once the file has been written, and once the device has been changed. */
+    agreements: Record<'sent' | 'received', Agreement[]>;
+    /** What the ledger is to lose. */
     forgottenIds: string[];
 }
 
@@ -67,7 +68,7 @@ class Merge<Item extends Stamped> {
         refusedCount: 0,
         arrivals: [],
         removals: [],
-        agreements: [],
+        agreements: { sent: [], received: [] },
         forgottenIds: [],
     };
 
@@ -183,7 +184,7 @@ class Merge<Item extends Stamped> {
         }
         const mark = markOf(own, rules);
         if (agreed?.stamp !== stamp || agreed.mark !== mark) {
-            this.result.agreements.push({ id, stamp, mark });
+            this.result.agreements[own === this.held.get(id) ? 'sent' : 'received'].push({ id, stamp, mark });
         }
     }
 }

@@ -46,11 +46,14 @@ function problemOf({ status, text }: DriveAnswer): Problem {
 /** Sends the requests of one sync with the user's token, and turns whatever goes wrong into a `SyncFailure`. */
 export class DriveApi {
     private token: string | null = null;
+    private stopping = new AbortController();
 
-    constructor(
-        private readonly services: Pick<Services, 'google' | 'http'>,
-        private readonly signal?: AbortSignal,
-    ) {}
+    constructor(private readonly services: Pick<Services, 'google' | 'http'>) {}
+
+    /** Breaks off the request that is under way, and sends no other. */
+    stop(): void {
+        this.stopping.abort();
+    }
 
     /** `target` is a path, or an address that Drive gave. */
     async send(target: string, request: DriveRequest = {}): Promise<DriveAnswer> {
@@ -92,13 +95,17 @@ export class DriveApi {
         if (this.token === null) {
             return null;
         }
+        if (!this.stopping.signal.aborted) {
+            // A signal holds on to every request that it was given to.
+            this.stopping = new AbortController();
+        }
         const response = await fetchFollowing(this.services.http, {
             url,
             method,
             // Google compresses an answer only for an agent that has "gzip" in its name.
             headers: { ...headers, Authorization: `Bearer ${this.token}`, 'User-Agent': 'Winnow (gzip)' },
             body: text === undefined ? undefined : { data: text, encoding: 'utf8' },
-            signal: this.signal,
+            signal: this.stopping.signal,
         });
         return { status: response.status, headers: response.headers, text: await readText(response.body, FILE_LIMIT) };
     }

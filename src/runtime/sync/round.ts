@@ -1,6 +1,6 @@
 import uuid from 'react-native-uuid';
 import { descendsFrom, readSyncFile, type SyncFile, type WriteCounts, writeSyncFile } from '../../core/sync/file';
-import { merge, unite } from '../../core/sync/merge';
+import { merge, type Merged, unite } from '../../core/sync/merge';
 import {
     type Category,
     type Holdings,
@@ -13,7 +13,7 @@ import {
 import { type FileProblem, isFileProblem, SyncFailure, type Tally } from '../../core/sync/status';
 import type { Work } from '../../core/work';
 import type { Services } from '../../services';
-import type { SyncRepository } from '../../storage/sync/sync';
+import type { KnownFile, SyncRepository } from '../../storage/sync/sync';
 import { runInSlices } from '../slices';
 import type { Collections } from './collections';
 import type { StoredFile, SyncStore } from './syncStore';
@@ -40,6 +40,11 @@ const NOTHING: Tally = { received: 0, deleted: 0, sent: 0 };
 const ATTEMPTS = 4;
 /** A listing that took longer, as when the app was suspended during it, says too little about the clock. */
 const WIDEST_MARGIN_MS = 20_000;
+
+/** Whether a copy is that file, in that state or a later one. */
+function follows(copy: Copy, file: KnownFile | undefined): boolean {
+    return copy.id === file?.fileId && descendsFrom(copy.writes, file.writes);
+}
 
 /** One sync, from listing the folder until each category has been merged with its file. */
 export class Round {
@@ -84,7 +89,7 @@ export class Round {
         const files = listed.filter(file => file.name === name);
         try {
             if (files.length > 0) {
-                return await this.mergeWith(category, files);
+                return (await this.isUpToDate(category, files)) ? NOTHING : await this.mergeWith(category, files);
             }
             // It starts empty because another device may be making one too, and only the older will be kept.
             await this.context.store.create(name, await this.textOf({ [category]: [] }));
@@ -98,46 +103,68 @@ export class Round {
         }
     }
 
+    private async isUpToDate(category: Category, files: StoredFile[]): Promise<boolean> {
+        const known = await this.context.repository.knownFile(category);
+        const isAsLeft = files.length === 1 && files[0].id === known?.fileId && files[0].checksum === known.checksum;
+        return isAsLeft && !(await this.hasUnsent(category));
+    }
+
     private async mergeWith(category: Category, files: StoredFile[]): Promise<Outcome> {
         const { store, collections, repository, time, mayGoOn } = this.context;
-        const known = await repository.knownFile(category);
-        const isAsLeft = files.length === 1 && files[0].id === known?.fileId && files[0].checksum === known.checksum;
-        if (isAsLeft && !(await this.hasUnsent(category))) {
-            return NOTHING;
-        }
-
         const copies: Copy[] = [];
         for (const file of files) {
             copies.push(await this.download(category, file));
         }
         const [main, ...duplicates] = copies;
-        const remote = await this.fold(category, copies);
+        if (follows(main, await repository.proposedFile(category))) {
+            await repository.confirm(category);
+        }
+
         const { rules, read, receive } = collections[category];
+        const remote = await this.fold(category, copies);
+        const isSameFile = follows(main, await repository.knownFile(category));
         const ledger = await this.loadLedger(category);
         const local = await read(ledger);
-        const isSameFile = main.id === known?.fileId && descendsFrom(main.writes, known.writes);
         const merging = merge({ rules, local, remote, ledger, isSameFile, now: time.clock.now(), skew: this.skew });
         const merged = await this.inSlices(merging);
         if (!mayGoOn(category, merged.removals, local)) {
             return 'held';
         }
 
-        const writer = known?.writer ?? uuid.v4();
-        let { checksum, writes } = main;
-        if (merged.isFileOutdated || duplicates.length > 0) {
-            writes = { ...writes, [writer]: Math.max(writes[writer] ?? 0, known?.writes[writer] ?? 0) + 1 };
-            const text = await this.textOf({ writes, [category]: merged.records });
-            checksum = await store.put(main.id, main.version, text);
-        }
+        const file = await this.publish(category, main, merged, merged.isFileOutdated || duplicates.length > 0);
         if (merged.arrivals.length + merged.removals.length > 0) {
             await receive(merged);
         }
-        const file = { fileId: main.id, checksum, writer, writes };
-        await repository.agree(category, file, merged.agreements, merged.forgottenIds);
+        await repository.agree(category, file, merged.agreements.received, merged.forgottenIds);
         for (const { id, version } of duplicates) {
             await store.remove(id, version);
         }
         return { received: merged.arrivals.length, deleted: merged.removals.length, sent: merged.sentCount };
+    }
+
+    /** Brings the file up to date, and notes in the ledger which of the device's records it now has. */
+    private async publish(
+        category: Category,
+        main: Copy,
+        merged: Merged<Stamped>,
+        mustWrite: boolean,
+    ): Promise<KnownFile> {
+        const { store, repository } = this.context;
+        const last = (await repository.proposedFile(category)) ?? (await repository.knownFile(category));
+        const writer = last?.writer ?? uuid.v4();
+        // With no checksum, a merge that is cut short after this is done again.
+        const file = { fileId: main.id, checksum: '', writer, writes: main.writes };
+        if (!mustWrite) {
+            await repository.agree(category, file, merged.agreements.sent, []);
+            return { ...file, checksum: main.checksum };
+        }
+        // No count is used twice, so that a write which arrives late cannot pass for this one.
+        file.writes = { ...main.writes, [writer]: Math.max(main.writes[writer] ?? 0, last?.writes[writer] ?? 0) + 1 };
+        const text = await this.textOf({ writes: file.writes, [category]: merged.records });
+        await repository.propose(category, file, merged.agreements.sent);
+        const checksum = await store.put(main.id, main.version, text);
+        await repository.confirm(category);
+        return { ...file, checksum };
     }
 
     private async download(category: Category, file: StoredFile): Promise<Copy> {

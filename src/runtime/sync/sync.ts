@@ -41,7 +41,7 @@ export class Sync {
     private readonly timers = new Set<string>();
     private readonly guard: DeletionGuard;
     private loadedCollections: Collections | null = null;
-    private stopping: AbortController | null = null;
+    private api: DriveApi | null = null;
     private failuresInARow = 0;
 
     constructor(
@@ -120,7 +120,7 @@ export class Sync {
 
     private changeAccount(account: string | null): Promise<void> {
         this.update({ account: null });
-        this.stopping?.abort();
+        this.api?.stop();
         return this.running.runExclusive(async () => {
             this.guard.reset();
             await this.storage.sync.saveMemory({ ...DISCONNECTED, account });
@@ -200,9 +200,9 @@ export class Sync {
 
     private newRound(report: (category: Category, outcome: Outcome) => void): Round {
         const { services, collections, guard } = this;
-        this.stopping = new AbortController();
+        this.api = new DriveApi(services);
         return new Round({
-            store: new DriveStore(new DriveApi(services, this.stopping.signal), services.clock),
+            store: new DriveStore(this.api, services.clock),
             collections,
             repository: this.storage.sync,
             time: services,

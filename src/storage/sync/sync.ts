@@ -9,6 +9,9 @@ import { readAll } from './readAll';
 
 const MEMORY_KEY = 'sync';
 const LEDGER_BATCH = 1000;
+const ADD_AGREEMENTS = `INSERT OR REPLACE INTO syncLedger (category, id, stamp, mark)
+    SELECT ?, value ->> 'id', value ->> 'stamp', value ->> 'mark' FROM json_each(?)`;
+const FORGET_IDS = 'DELETE FROM syncLedger WHERE category = ? AND id IN (SELECT value FROM json_each(?))';
 
 const KnownFileRow = v.object({
     fileId: v.string(),
@@ -31,8 +34,13 @@ const TOMBSTONES = {
     userscripts: ['userscripts WHERE deleted', 'userscripts'],
 } satisfies Record<Graveyard | 'customRules' | 'userscripts', [string, Category]>;
 
+/** The name under which a category's rows wait until their write is known to have arrived. */
+function proposalsOf(category: Category): string {
+    return `${category}, proposed`;
+}
+
 function idsAgreedIn(category: Category): string {
-    return `(SELECT id FROM syncLedger WHERE category = '${category}')`;
+    return `(SELECT id FROM syncLedger WHERE category IN ('${category}', '${proposalsOf(category)}'))`;
 }
 
 /** What sync knows of the files in Drive, and of the records that were deleted on the device. */
@@ -51,9 +59,32 @@ export class SyncRepository {
         return this.keyValues.set(MEMORY_KEY, JSON.stringify({ account, syncedAt, lastChanges }));
     }
 
-    async knownFile(category: Category): Promise<KnownFile | undefined> {
-        const rows = await this.database.query('SELECT * FROM syncFiles WHERE category = ?', [category]);
-        return validRows(rows, KnownFileRow)[0];
+    knownFile(category: Category): Promise<KnownFile | undefined> {
+        return this.fileUnder(category);
+    }
+
+    /** What the file became, if a write whose answer never came did arrive. */
+    proposedFile(category: Category): Promise<KnownFile | undefined> {
+        return this.fileUnder(proposalsOf(category));
+    }
+
+    /** Notes, before a write, what the ledger is to gain by it. */
+    async propose(category: Category, file: KnownFile, agreements: Agreement[]): Promise<void> {
+        await this.database.transact([
+            ['DELETE FROM syncLedger WHERE category = ?', [proposalsOf(category)]],
+            upsert('syncFiles', 'category', { category: proposalsOf(category), ...file }),
+        ]);
+        await this.inBatches(ADD_AGREEMENTS, proposalsOf(category), agreements);
+    }
+
+    /** For when the proposed write is known to have arrived. */
+    confirm(category: Category): Promise<void> {
+        return this.database.transact(
+            ['syncLedger', 'syncFiles'].map(table => [
+                `UPDATE OR REPLACE ${table} SET category = ? WHERE category = ?`,
+                [category, proposalsOf(category)],
+            ]),
+        );
     }
 
     agreements(category: Category): Promise<Agreement[]> {
@@ -63,17 +94,8 @@ export class SyncRepository {
 
     /** The file is noted last, so a merge that is cut short is done again. */
     async agree(category: Category, file: KnownFile, agreements: Agreement[], forgottenIds: string[]): Promise<void> {
-        const add = `INSERT OR REPLACE INTO syncLedger (category, id, stamp, mark)
-                     SELECT ?, value ->> 'id', value ->> 'stamp', value ->> 'mark' FROM json_each(?)`;
-        const forget = 'DELETE FROM syncLedger WHERE category = ? AND id IN (SELECT value FROM json_each(?))';
-        for (const [sql, items] of [
-            [add, agreements],
-            [forget, forgottenIds],
-        ] as const) {
-            for (let start = 0; start < items.length; start += LEDGER_BATCH) {
-                await this.database.query(sql, [category, JSON.stringify(items.slice(start, start + LEDGER_BATCH))]);
-            }
-        }
+        await this.inBatches(ADD_AGREEMENTS, category, agreements);
+        await this.inBatches(FORGET_IDS, category, forgottenIds);
         await this.database.transact([upsert('syncFiles', 'category', { category, ...file })]);
     }
 
@@ -109,5 +131,16 @@ export class SyncRepository {
                 return [sql, [now - TOMBSTONE_LIFE_MS]];
             }),
         ]);
+    }
+
+    private async fileUnder(name: string): Promise<KnownFile | undefined> {
+        const rows = await this.database.query('SELECT * FROM syncFiles WHERE category = ?', [name]);
+        return validRows(rows, KnownFileRow)[0];
+    }
+
+    private async inBatches(sql: string, name: string, items: unknown[]): Promise<void> {
+        for (let start = 0; start < items.length; start += LEDGER_BATCH) {
+            await this.database.query(sql, [name, JSON.stringify(items.slice(start, start + LEDGER_BATCH))]);
+        }
     }
 }

@@ -7,6 +7,19 @@ import { PageUrl, STAMPED } from './fields';
 const MANY = 25;
 const FEW = 5;
 
+const BookmarkSchema = v.pipe(
+    v.object({
+        ...STAMPED,
+        parentId: v.nullable(v.string()),
+        isFolder: v.boolean(),
+        title: v.string(),
+        url: v.nullable(PageUrl),
+        position: v.number(),
+        createdAt: v.number(),
+    }),
+    v.check(({ isFolder, url }) => isFolder === (url === null)),
+);
+
 /** Whether a sync that deletes this many of the device's bookmarks has to ask first. */
 export function isMassDeletion(count: number, outOf: number): boolean {
     return count >= MANY || (count >= FEW && count > outOf / 2);
@@ -16,9 +29,14 @@ function* repair(records: RecordsById<Bookmark>, joined: Map<string, string>): W
     // Stamped only just later, so that a real edit of the same bookmark still wins.
     const move = (bookmark: Bookmark, parentId: string | null): unknown =>
         records.set(bookmark.id, { ...bookmark, parentId, updatedAt: bookmark.updatedAt + 1 });
+    // What is in a folder that no device would take could never be seen.
+    const folderIds = new Set<string>();
+    yield* visitEach(records.values(), record => {
+        return isLive(record) && record.isFolder && v.is(BookmarkSchema, record) && folderIds.add(record.id);
+    });
     const folderAt = (id: string | null): Bookmark | null => {
         const record = id === null ? undefined : records.get(joined.get(id) ?? id);
-        return isLive(record) && record.isFolder ? record : null;
+        return isLive(record) && folderIds.has(record.id) ? record : null;
     };
 
     yield* visitEach(records.values(), record => {
@@ -44,18 +62,7 @@ function* repair(records: RecordsById<Bookmark>, joined: Map<string, string>): W
 }
 
 export const BOOKMARK_RULES: Rules<Bookmark> = {
-    schema: v.pipe(
-        v.object({
-            ...STAMPED,
-            parentId: v.nullable(v.string()),
-            isFolder: v.boolean(),
-            title: v.string(),
-            url: v.nullable(PageUrl),
-            position: v.number(),
-            createdAt: v.number(),
-        }),
-        v.check(({ isFolder, url }) => isFolder === (url === null)),
-    ),
+    schema: BookmarkSchema,
     identityOf: ({ title, url }) => url ?? `folder ${title}`,
     parentOf: bookmark => bookmark.parentId,
     repair,

@@ -6,12 +6,14 @@ import {
     SETTINGS_RULES,
     type SettingsRecord,
 } from '../../../core/sync/rules/settings';
+import { asWritten, disarm } from '../../../core/sync/trustedRules';
 import type { Services } from '../../../services';
 import type { Storage } from '../../../storage';
 import type { CustomRules } from '../../blocker/customRules';
 import type { FilterLists } from '../../blocker/lists';
 import type { LiveSettings } from '../../settings';
 import type { Sites } from '../../sites';
+import { runInSlices } from '../../slices';
 import type { Collection } from './collection';
 
 export interface SettingsOwners {
@@ -33,7 +35,7 @@ function stateIn(lists: ListOffer[], sourceUrl: string): ListRecord['state'] {
 export function settingsCollection(
     storage: Storage,
     { settings, customRules, lists, sites }: SettingsOwners,
-    { clock, crypto }: Pick<Services, 'clock' | 'crypto'>,
+    { clock, crypto, scheduler }: Pick<Services, 'clock' | 'crypto' | 'scheduler'>,
 ): Collection<SettingsRecord> {
     async function readChoices(): Promise<SettingsRecord[]> {
         const idOf = async (kind: string, address: string): Promise<string> =>
@@ -72,11 +74,15 @@ export function settingsCollection(
             const withdrawn = Array.from(ledger.keys())
                 .filter(id => isMadeFromAddress(id) && !chosen.has(id))
                 .map((id): Tombstone => ({ id, updatedAt: clock.now(), deleted: true }));
-            const stored = [await storage.sharedSettings.load(), await storage.sync.tombstones('customRules')];
+            const stored = [
+                (await storage.sharedSettings.load()).map(asWritten),
+                await storage.sync.tombstones('customRules'),
+            ];
             return { records: [...stored.flat(), ...choices, ...withdrawn] };
         },
         async receive(changes) {
-            await storage.sharedSettings.receive(changes);
+            const arrivals = await runInSlices(disarm(changes.arrivals, customRules.value.rules), { clock, scheduler });
+            await storage.sharedSettings.receive({ ...changes, arrivals });
             await Promise.all([settings.load(), customRules.load()]);
             for (const record of changes.removals) {
                 await follow(record, true);
