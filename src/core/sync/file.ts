@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { Work } from '../work';
-import { CATEGORIES, type Category, type SyncRecord, visitEach } from './records';
+import { CATEGORIES, type Category, RECORDS_PER_STEP, type SyncRecord } from './records';
 import { SyncFailure } from './status';
 
 /** How many times each device has written a file. */
@@ -32,12 +32,13 @@ const Header = v.looseObject({
 export function* writeSyncFile(file: SyncFile): Work<string> {
     const pieces = [JSON.stringify({ format: FORMAT, version: VERSION, writes: file.writes }).slice(0, -1)];
     for (const category of CATEGORIES.filter(each => file[each])) {
-        let separator = '\n';
+        const records = file[category] ?? [];
         pieces.push(`,\n"${category}":[`);
-        yield* visitEach(file[category] ?? [], record => {
-            pieces.push(separator + JSON.stringify(record));
-            separator = ',\n';
-        });
+        for (let start = 0; start < records.length; start += RECORDS_PER_STEP) {
+            const lines = records.slice(start, start + RECORDS_PER_STEP).map(record => JSON.stringify(record));
+            pieces.push(start === 0 ? '\n' : ',\n', lines.join(',\n'));
+            yield;
+        }
         pieces.push('\n]');
     }
     pieces.push('}\n');

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import type { Work } from '../work';
+import { LargeMap } from './largeMap';
 import {
     type Agreement,
     type Changes,
@@ -45,6 +46,14 @@ export interface Merged<Item extends Stamped> extends Changes<Item> {
     forgottenIds: string[];
 }
 
+interface Held<Item> {
+    /** The id that it is to have, which is its twin's if it has one. */
+    id: string;
+    own: Item;
+    /** The merged record that is known to have the same content, which saves comparing the two. */
+    copy?: Stamped;
+}
+
 /** Corrected clocks still differ a little, so an edit that answers another device's can be dated slightly ahead. */
 const LEEWAY_MS = 5000;
 
@@ -54,11 +63,9 @@ function hasSameContent<Item extends Stamped>(own: Item, other: Item): boolean {
 }
 
 class Merge<Item extends Stamped> {
-    private readonly records: RecordsById<Item> = new Map();
-    /** The device's live records, each under the id that it is to have. */
-    private readonly held = new Map<string, Item>();
-    /** The merged records that are known to have the content of the device's own. */
-    private readonly unchanged = new Set<SyncRecord<Item>>();
+    private readonly records: RecordsById<Item> = new LargeMap();
+    /** The device's live records. */
+    private readonly held = new LargeMap<Held<Item>>();
     private readonly newcomers: Item[] = [];
     private readonly joined = new Map<string, string>();
     private readonly result: Merged<Item> = {
@@ -83,17 +90,15 @@ class Merge<Item extends Stamped> {
         yield* this.joinTwins();
         yield* rules.repair?.(records, this.joined) ?? [];
 
-        yield* visitEach(records.values(), record => {
-            result.records.push(record);
-            return isLive(record) && this.take(record);
-        });
-        yield* visitEach(this.held, ([id, own]) => {
+        result.records = records.values();
+        yield* visitEach(result.records, record => isLive(record) && this.take(record));
+        yield* visitEach(this.held.values(), ({ id, own }) => {
             const record = records.get(id);
             const deletedAt = record ? record.updatedAt - skew : own.updatedAt + 1;
             return isLive(record) || result.removals.push({ ...own, deletedAt });
         });
-        yield* visitEach(ledger.keys(), id => isLive(records.get(id)) || result.forgottenIds.push(id));
-        result.isFileOutdated = records.size !== remote.length;
+        yield* visitEach(ledger.values(), ({ id }) => isLive(records.get(id)) || result.forgottenIds.push(id));
+        result.isFileOutdated = result.records.length !== remote.length;
         yield* visitEach(remote, each => (result.isFileOutdated ||= records.get(each.id) !== each));
         return result;
     }
@@ -118,12 +123,12 @@ class Merge<Item extends Stamped> {
             }
             return;
         }
-        this.held.set(own.id, own);
         if (!isEdited && isSameFile && theirs?.updatedAt === updatedAt) {
-            this.unchanged.add(theirs);
+            this.held.set(own.id, { id: own.id, own, copy: theirs });
             return;
         }
         const mine = { ...own, updatedAt };
+        this.held.set(own.id, { id: own.id, own, copy: mine });
         if (wins) {
             this.send(mine);
         }
@@ -137,7 +142,6 @@ class Merge<Item extends Stamped> {
 
     private send(record: SyncRecord<Item>): void {
         this.records.set(record.id, record);
-        this.unchanged.add(record);
         this.result.sentCount++;
     }
 
@@ -148,7 +152,7 @@ class Merge<Item extends Stamped> {
         const [successor, ...copies] =
             rules.settle && v.is(rules.schema, theirs) ? rules.settle(winner, loser) : [winner];
         this.records.set(successor.id, successor);
-        copies.forEach(copy => this.records.has(copy.id) || this.records.set(copy.id, copy));
+        copies.forEach(copy => this.records.get(copy.id) ?? this.records.set(copy.id, copy));
     }
 
     private *joinTwins(): Work<void> {
@@ -156,10 +160,10 @@ class Merge<Item extends Stamped> {
         const { rules } = this.input;
         const strangers: Item[] = [];
         yield* visitEach(newcomers.length > 0 ? records.values() : [], record => {
-            return !held.has(record.id) && isLive(record) && v.is(rules.schema, record) && strangers.push(record);
+            return !held.get(record.id) && isLive(record) && v.is(rules.schema, record) && strangers.push(record);
         });
         yield* visitEach(strangers.length > 0 ? yield* findTwins(newcomers, strangers, rules) : [], ([mine, twin]) => {
-            held.set(twin.id, held.get(mine.id) ?? mine);
+            held.set(twin.id, { id: twin.id, own: held.get(mine.id)?.own ?? mine });
             held.delete(mine.id);
             records.delete(mine.id);
             this.joined.set(mine.id, twin.id);
@@ -172,8 +176,9 @@ class Merge<Item extends Stamped> {
         const { rules, local, ledger, skew } = this.input;
         const { id, updatedAt: stamp } = record;
         const agreed = ledger.get(id);
-        let own = this.held.get(id);
-        if (!own || !(this.unchanged.has(record) || hasSameContent(own, record))) {
+        const held = this.held.get(id);
+        let own = held?.own;
+        if (!own || !(record === held?.copy || hasSameContent(own, record))) {
             const { success, output } = v.safeParse(rules.schema, { ...record, updatedAt: stamp - skew });
             this.result.refusedCount += success ? 0 : 1;
             if (!success || (!own && local.shuns?.(output, agreed?.stamp === stamp))) {
@@ -184,7 +189,7 @@ class Merge<Item extends Stamped> {
         }
         const mark = markOf(own, rules);
         if (agreed?.stamp !== stamp || agreed.mark !== mark) {
-            this.result.agreements[own === this.held.get(id) ? 'sent' : 'received'].push({ id, stamp, mark });
+            this.result.agreements[own === held?.own ? 'sent' : 'received'].push({ id, stamp, mark });
         }
     }
 }
@@ -198,5 +203,5 @@ export function merge<Item extends Stamped>(input: MergeInput<Item>): Work<Merge
 export function unite<Item extends Stamped>(
     input: Pick<MergeInput<Item>, 'rules' | 'local' | 'remote' | 'now'>,
 ): Work<Merged<Item>> {
-    return merge({ ...input, ledger: new Map(), isSameFile: false, skew: 0 });
+    return merge({ ...input, ledger: new LargeMap(), isSameFile: false, skew: 0 });
 }

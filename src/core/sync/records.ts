@@ -1,5 +1,6 @@
 import type * as v from 'valibot';
 import type { Work } from '../work';
+import { LargeMap } from './largeMap';
 
 export const CATEGORIES = ['bookmarks', 'history', 'settings', 'userscripts'] as const;
 export type Category = (typeof CATEGORIES)[number];
@@ -16,7 +17,7 @@ export interface Tombstone extends Stamped {
 }
 
 export type SyncRecord<Item extends Stamped = Stamped> = Item | Tombstone;
-export type RecordsById<Item extends Stamped> = Map<string, SyncRecord<Item>>;
+export type RecordsById<Item extends Stamped> = LargeMap<SyncRecord<Item>>;
 
 /** The version of a record that this device and Drive last had in common. */
 export interface Agreement {
@@ -27,7 +28,7 @@ export interface Agreement {
     mark: number | string;
 }
 
-export type Ledger = Map<string, Agreement>;
+export type Ledger = LargeMap<Agreement>;
 
 /** The two ids differ where a record was joined to its twin. */
 export interface Arrival<Item> {
@@ -65,7 +66,7 @@ export interface Rules<Item extends Stamped> {
     repair?(records: RecordsById<Item>, joined: Map<string, string>): Work<void>;
 }
 
-const RECORDS_PER_STEP = 100;
+export const RECORDS_PER_STEP = 100;
 
 export function isLive<Item extends Stamped>(record: SyncRecord<Item> | undefined): record is Item {
     return record !== undefined && !('deleted' in record && record.deleted);
@@ -81,12 +82,15 @@ export function isUnsent<Item extends Stamped>(record: SyncRecord<Item>, ledger:
     return isLive(record) ? markOf(record, rules) !== agreed?.mark : agreed !== undefined;
 }
 
-export function* visitEach<Value>(values: Iterable<Value>, visit: (value: Value) => unknown): Work<void> {
-    let count = 0;
-    for (const value of values) {
-        visit(value);
-        if (++count % RECORDS_PER_STEP === 0) {
-            yield;
-        }
+export function* visitEach<Value>(values: Value[], visit: (value: Value) => unknown): Work<void> {
+    for (let start = 0; start < values.length; start += RECORDS_PER_STEP) {
+        values.slice(start, start + RECORDS_PER_STEP).forEach(visit);
+        yield;
     }
+}
+
+export function* indexById<Value extends { id: string }>(values: Value[]): Work<LargeMap<Value>> {
+    const index = new LargeMap<Value>();
+    yield* visitEach(values, value => index.set(value.id, value));
+    return index;
 }

@@ -1,7 +1,8 @@
 import type { Work } from '../work';
+import { LargeMap } from './largeMap';
 import { type Rules, type Stamped, visitEach } from './records';
 
-function addTo<Key, Value>(groups: Map<Key, Value[]>, key: Key, value: Value): void {
+function addTo<Value>(groups: LargeMap<Value[]>, key: string, value: Value): void {
     const group = groups.get(key) ?? [];
     group.push(value);
     groups.set(key, group);
@@ -16,29 +17,28 @@ export function* findTwins<Item extends Stamped>(
     strangers: Item[],
     rules: Rules<Item>,
 ): Work<[newcomer: Item, stranger: Item][]> {
-    const parentOf = (item: Item): string | null => rules.parentOf?.(item) ?? null;
-    const placeOf = (item: Item, parentId: string | null): string => `${parentId} ${rules.identityOf(item)}`;
+    const parentOf = (item: Item): string => rules.parentOf?.(item) ?? '';
+    const placeOf = (item: Item, parentId: string): string => `${parentId} ${rules.identityOf(item)}`;
 
-    const unpaired = new Map<string, Item[]>();
+    const unpaired = new LargeMap<Item[]>();
     yield* visitEach(strangers, item => addTo(unpaired, placeOf(item, parentOf(item)), item));
-    const contents = new Map<string | null, Item[]>();
+    const contents = new LargeMap<Item[]>();
     yield* visitEach(newcomers, item => addTo(contents, parentOf(item), item));
 
-    const twins: [Item, Item][] = [];
+    const paired = new LargeMap<[Item, Item]>();
     // Each entry is a folder's newcomers, and the folder in the file where their twins would be.
-    const queue = Array.from(contents);
+    const queue = contents.values().map((items): [string, Item[]] => [parentOf(items[0]), items]);
     for (const [parentId, items] of queue) {
         yield* visitEach([...items].reverse(), item => {
-            const twin = unpaired.get(placeOf(item, parentId))?.pop();
+            const twin = paired.get(item.id) ? undefined : unpaired.get(placeOf(item, parentId))?.pop();
             const content = twin && contents.get(item.id);
             if (twin) {
-                twins.push([item, twin]);
+                paired.set(item.id, [item, twin]);
             }
             if (content) {
                 queue.push([twin.id, content]);
             }
         });
-        yield;
     }
-    return twins;
+    return paired.values();
 }

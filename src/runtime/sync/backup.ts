@@ -1,4 +1,5 @@
 import { readSyncFile, type SyncFile, writeSyncFile } from '../../core/sync/file';
+import { LargeMap } from '../../core/sync/largeMap';
 import { unite } from '../../core/sync/merge';
 import { CATEGORIES, type Category, isLive, type SyncRecord, visitEach } from '../../core/sync/records';
 import type { Work } from '../../core/work';
@@ -29,7 +30,7 @@ export class Backup {
     async write(categories: Category[]): Promise<string> {
         const file: SyncFile = {};
         for (const category of categories) {
-            const { records } = await this.collections[category].read(new Map());
+            const { records } = await this.collections[category].read(new LargeMap());
             file[category] = await runInSlices(contentOf(records), this.time);
         }
         return runInSlices(writeSyncFile(file), this.time);
@@ -58,7 +59,7 @@ export class Backup {
     private async mergeCategory(category: Category, remote: SyncRecord[]): Promise<MergeCounts> {
         const { rules, read, receive } = this.collections[category];
         const now = this.time.clock.now();
-        const holdings = await read(new Map());
+        const holdings = await read(new LargeMap());
         // A backup is for getting back what was deleted. Only history, once cleared, stays so.
         const revives = category !== 'history';
         const local = revives ? { records: holdings.records.filter(isLive) } : holdings;

@@ -4,11 +4,11 @@ import { merge, type Merged, unite } from '../../core/sync/merge';
 import {
     type Category,
     type Holdings,
+    indexById,
     isUnsent,
     type Ledger,
     type Stamped,
     type SyncRecord,
-    visitEach,
 } from '../../core/sync/records';
 import { type FileProblem, isFileProblem, SyncFailure, type Tally } from '../../core/sync/status';
 import type { Work } from '../../core/work';
@@ -188,10 +188,7 @@ export class Round {
     }
 
     private async loadLedger(category: Category): Promise<Ledger> {
-        const ledger: Ledger = new Map();
-        const agreements = await this.context.repository.agreements(category);
-        await this.inSlices(visitEach(agreements, agreement => ledger.set(agreement.id, agreement)));
-        return ledger;
+        return this.inSlices(indexById(await this.context.repository.agreements(category)));
     }
 
     private textOf(file: SyncFile): Promise<string> {

@@ -27,7 +27,7 @@ export function isMassDeletion(count: number, outOf: number): boolean {
 
 function* repair(records: RecordsById<Bookmark>, joined: Map<string, string>): Work<void> {
     // Stamped only just later, so that a real edit of the same bookmark still wins.
-    const move = (bookmark: Bookmark, parentId: string | null): unknown =>
+    const move = (bookmark: Bookmark, parentId: string | null): void =>
         records.set(bookmark.id, { ...bookmark, parentId, updatedAt: bookmark.updatedAt + 1 });
     // What is in a folder that no device would take could never be seen.
     const folderIds = new Set<string>();
@@ -47,7 +47,7 @@ function* repair(records: RecordsById<Bookmark>, joined: Map<string, string>): W
     });
 
     const walked = new Set<string>();
-    yield* visitEach(records.keys(), id => {
+    yield* visitEach(Array.from(folderIds), id => {
         const path: Bookmark[] = [];
         let folder = folderAt(id);
         for (; folder && !walked.has(folder.id); folder = folderAt(folder.parentId)) {

@@ -71,5 +71,5 @@ export const SETTINGS_RULES: Rules<SettingsRecord> = {
     markOf,
     // Anyone could try addresses until one gave the id, so these leave no tombstone. Their absence says as much.
     repair: records =>
-        visitEach(records.keys(), id => !isLive(records.get(id)) && isMadeFromAddress(id) && records.delete(id)),
+        visitEach(records.values(), each => !isLive(each) && isMadeFromAddress(each.id) && records.delete(each.id)),
 };

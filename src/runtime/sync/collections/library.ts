@@ -1,5 +1,5 @@
 import type { Bookmark } from '../../../core/library/bookmark';
-import { visitEach } from '../../../core/sync/records';
+import { indexById } from '../../../core/sync/records';
 import { BOOKMARK_RULES } from '../../../core/sync/rules/bookmarks';
 import { covers, HISTORY_RULES, type HistoryRecord, isClearing } from '../../../core/sync/rules/history';
 import type { Services } from '../../../services';
@@ -27,16 +27,11 @@ export function historyCollection(
             const live: HistoryRecord[] = await history.all();
             const others = [await history.clearings('everywhere'), await sync.tombstones('history')];
             const ownClearings = await history.clearings('device');
-            const clearedAt = new Map<string, number>();
-            const cleared = await sync.tombstones('historyOnDevice');
-            await runInSlices(
-                visitEach(cleared, ({ id, updatedAt }) => clearedAt.set(id, updatedAt)),
-                time,
-            );
+            const cleared = await runInSlices(indexById(await sync.tombstones('historyOnDevice')), time);
             return {
                 records: [live, ...others].flat(),
                 shuns(record, isKnown) {
-                    const at = clearedAt.get(record.id);
+                    const at = cleared.get(record.id)?.updatedAt;
                     const isCleared = at !== undefined && (isKnown || record.updatedAt <= at);
                     return isCleared || (!isClearing(record) && ownClearings.some(each => covers(each, record)));
                 },

@@ -71,9 +71,10 @@ export function settingsCollection(
         async read(ledger) {
             const choices = await readChoices();
             const chosen = new Set(choices.map(({ id }) => id));
-            const withdrawn = Array.from(ledger.keys())
-                .filter(id => isMadeFromAddress(id) && !chosen.has(id))
-                .map((id): Tombstone => ({ id, updatedAt: clock.now(), deleted: true }));
+            const withdrawn = ledger
+                .values()
+                .filter(({ id }) => isMadeFromAddress(id) && !chosen.has(id))
+                .map(({ id }): Tombstone => ({ id, updatedAt: clock.now(), deleted: true }));
             const stored = [
                 (await storage.sharedSettings.load()).map(asWritten),
                 await storage.sync.tombstones('customRules'),
