@@ -67,7 +67,13 @@ module.exports = [
     {
         files: ['App.tsx', 'src/**/*.{ts,tsx}'],
         ignores: ['src/native/**', 'src/page/**'],
-        rules: { 'no-restricted-globals': ['error', ...ABSENT_ON_HERMES] },
+        rules: {
+            'no-restricted-globals': ['error', ...ABSENT_ON_HERMES],
+            'no-restricted-properties': [
+                'error',
+                { object: 'Image', property: 'getSize', message: 'It refuses data URIs on Android. Use pictureSize.' },
+            ],
+        },
     },
     {
         files: ['src/{core,storage,runtime,store}/**/*.ts'],

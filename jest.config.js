@@ -1,4 +1,5 @@
 const ES_MODULES_ONLY = [
+    'image-dimensions',
     'markdown-parser',
     'mime',
     'pretty-bytes',

@@ -1,9 +1,10 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { Icon, Text } from '../../components';
 import { useTheme } from '../../context/ThemeContext';
 import { displayOrigin } from '../../core/address/display';
 import { NEW_TAB_URL } from '../../core/address/url';
+import { pictureSize } from '../../core/pictureSize';
 import type { Tab } from '../../core/tabs/tab';
 import { SPACE } from '../../theme/tokens';
 import { useThumbnail } from './useThumbnail';
@@ -17,14 +18,8 @@ const USUAL_PAGE_RATIO = 0.57;
 
 /** `cover` would crop to the middle of a page, and it is the top that people know it by. */
 function PageTop({ uri }: { uri: string }): ReactElement {
-    const [aspectRatio, setAspectRatio] = useState(USUAL_PAGE_RATIO);
-    useEffect(() => {
-        Image.getSize(
-            uri,
-            (width, height) => setAspectRatio(Math.min(width / height, FRAME_RATIO)),
-            () => setAspectRatio(USUAL_PAGE_RATIO),
-        );
-    }, [uri]);
+    const size = useMemo(() => pictureSize(uri), [uri]);
+    const aspectRatio = size ? Math.min(size.width / size.height, FRAME_RATIO) : USUAL_PAGE_RATIO;
     return <Image source={{ uri }} fadeDuration={0} style={[styles.picture, { aspectRatio }]} />;
 }
 

@@ -4,6 +4,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { Icon, Text } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
 import { useProvided } from '../../../context/useProvided';
+import { pictureSize } from '../../../core/pictureSize';
 import type { ImageBlock } from '../../../core/reader/article';
 import { RADIUS, SPACE } from '../../../theme/tokens';
 import { SurroundingsContext } from '../context';
@@ -21,10 +22,11 @@ function useLoaded(src: string): Loaded {
     const { pictures } = useProvided(SurroundingsContext);
     const [loaded, setLoaded] = useState<Loaded>('awaited');
     useEffect(() => {
-        const fail = (): void => setLoaded('missing');
-        const measure = (uri: string): void =>
-            Image.getSize(uri, (width, height) => setLoaded({ uri, width, height }), fail);
-        pictures?.load(src).then(uri => (uri ? measure(uri) : fail()), fail);
+        function show(uri: string | null): void {
+            const size = uri && pictureSize(uri);
+            setLoaded(size ? { uri, ...size } : 'missing');
+        }
+        pictures?.load(src).then(show, () => show(null));
     }, [pictures, src]);
     return loaded;
 }
