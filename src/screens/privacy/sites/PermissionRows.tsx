@@ -1,11 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { ChoiceSheet, Row, Rows } from '../../../components';
 import { CHOICES, DEVICE_PERMISSIONS } from '../../../core/sites';
 import { SETTING_ICONS } from '../wording';
 import type { EditedSite } from './useSite';
 
-const PERMISSIONS = [...DEVICE_PERMISSIONS, 'popups'] as const;
+/** WebKit settles these without asking the app, so a choice here would do nothing. */
+const NOT_OURS: string[] = Platform.OS === 'ios' ? ['location', 'protectedMedia'] : [];
+const PERMISSIONS = [...DEVICE_PERMISSIONS, 'popups' as const].filter(name => !NOT_OURS.includes(name));
 const TONES = { ask: undefined, allow: 'accent', block: 'danger' } as const;
 
 /** What a site may do, must ask for, or is refused. */
