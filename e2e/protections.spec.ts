@@ -95,7 +95,7 @@ test('third-party cookies are kept back and Global Privacy Control is sent, unti
         serve(sites, name, { '/': '<iframe src="https://social.test/button"></iframe>' });
     }
     await phone.tap('Menu', 'Settings');
-    await expect(phone.screen.getByLabel('Cross-site cookies: on')).toBeVisible();
+    await expect(phone.screen.getByLabel('Cookie blocking: on')).toBeVisible();
     await phone.photograph('settings');
     await phone.tap('Protections');
     await phone.photograph('protections');
@@ -122,7 +122,7 @@ test('third-party cookies are kept back and Global Privacy Control is sent, unti
     expect([framed().cookie, framed()['sec-gpc']]).toEqual(['id=7', undefined]);
     await phone.page.expect(signal).toBe(false);
     await phone.tap('Menu', 'Settings');
-    await expect(phone.screen.getByLabel('Cross-site cookies: off')).toBeVisible();
+    await expect(phone.screen.getByLabel('Cookie blocking: off')).toBeVisible();
     await phone.photograph('settings-some-off');
 });
 

@@ -3,7 +3,9 @@ import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
 import { changeProtections, changeSite } from './support/privacy';
+import { openInNewTab } from './support/tabs';
 import { expect, serve, test } from './support/test';
+import { WebPage } from './support/webPage';
 
 const PUBLIC_ADDRESS = [203, 0, 113, 7];
 const LOCAL_ADDRESSES = Object.values(networkInterfaces()).flatMap(all => all.map(({ address }) => address));
@@ -97,4 +99,39 @@ test('a real peer connection shows no local address under public only, in any fr
     await phone.visit('embed.localhost');
     expect(await phone.page.evaluate(gather, { server, where: 'page' })).toBeNull();
     stun.close();
+});
+
+test('a call connects under public only, and its statistics then show no address of this phone', async ({
+    phone,
+    sites,
+}) => {
+    const tabOn = async name => {
+        await openInNewTab(phone, serve(sites, name, { '/': `<title>${name}</title>` }));
+        const tabId = await phone.page.glass.getAttribute('data-tab');
+        return new WebPage(phone.screen.locator(`[data-tab="${tabId}"]`), phone.device);
+    };
+    const server = await tabOn('server');
+    await changeSite(phone, 'Limit WebRTC');
+    const offer = await server.evaluate(`new Promise(done => {
+        peer = new RTCPeerConnection();
+        peer.createDataChannel('').onopen = ({ target }) => target.send('Hello');
+        peer.onicecandidate = ({ candidate }) => candidate?.address === '127.0.0.1' && done(peer.localDescription.sdp);
+        peer.setLocalDescription();
+    })`);
+    const onLoopback = offer.replace(/^a=candidate:(?!.* 127\.0\.0\.1 ).*\r\n/gm, '');
+
+    const caller = await tabOn('caller');
+    const answer = await caller.evaluate(`
+        peer = new RTCPeerConnection();
+        peer.ondatachannel = ({ channel }) => (channel.onmessage = ({ data }) => (window.heard = data));
+        peer.setRemoteDescription({ type: 'offer', sdp: ${JSON.stringify(onLoopback)} });
+        peer.createAnswer().then(made => peer.setLocalDescription(made)).then(() => peer.localDescription.toJSON())`);
+    await server.evaluate(`peer.setRemoteDescription(${JSON.stringify(answer)})`);
+    await caller.expect('window.heard').toBe('Hello');
+    const own = await caller.evaluate(
+        `peer.getStats().then(all => [...all.values()].filter(each => each.type === 'local-candidate'))`,
+    );
+    expect(own).not.toEqual([]);
+    expect(own.flatMap(Object.values).filter(value => LOCAL_ADDRESSES.includes(value))).toEqual([]);
+    await caller.expect('peer.sctp.transport.iceTransport.getSelectedCandidatePair().local.address').toBeNull();
 });

@@ -6,7 +6,7 @@ import type { PageViewProps, Profile, WebViewCapabilities } from '../../../src/s
 import type { AppFunctions, Viewport } from '../../protocol';
 import { type Chromium, launchChromium, type Session } from './cdp';
 import { WITHOUT_BROWSER_FEATURES } from './features';
-import { switchOffPdfViewer } from './preferences';
+import { writePreferences } from './preferences';
 import { Profiles } from './profiles';
 import { interceptRequests } from './requests';
 import { KnownOrigins } from './siteData';
@@ -57,7 +57,7 @@ export class Engine {
     private readonly mounting = new Mutex();
 
     static async start(executable: string, folder: string, reachFlags: string[], app: AppFunctions): Promise<Engine> {
-        switchOffPdfViewer(folder);
+        writePreferences(folder);
         const chromium = launchChromium(executable, [...FLAGS, ...reachFlags, `--user-data-dir=${folder}`]);
         const engine = new Engine(chromium, app, new KnownOrigins(join(folder, 'origins.txt')));
         await chromium.browser.send('Target.setAutoAttach', {

@@ -70,7 +70,8 @@ export class Loads {
     }
 
     load(url: string): void {
-        this.skipsQuestion = true;
+        // A blank document makes no request, which would leave the next one unasked.
+        this.skipsQuestion = url.startsWith('http');
         void this.tab.session.offer('Page.navigate', { url });
     }
 

@@ -37,8 +37,11 @@ export class Profiles {
         const browserContextId =
             profile === null ? undefined : (await browser.send('Target.createBrowserContext', {})).browserContextId;
         await browser.send('Browser.setDownloadBehavior', { behavior: 'deny', eventsEnabled: true, browserContextId });
-        // The app is asked first, by shims/permissions.ts.
-        await browser.send('Browser.grantPermissions', { permissions: ['geolocation'], browserContextId });
+        // The app is asked first, by shims/permissions.ts. With the second, WebRTC uses every interface.
+        await browser.send('Browser.grantPermissions', {
+            permissions: ['geolocation', 'audioCapture'],
+            browserContextId,
+        });
         return browserContextId;
     }
 }

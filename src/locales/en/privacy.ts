@@ -7,12 +7,12 @@ export const privacy = {
         on: '{{name}}: on',
         off: '{{name}}: off',
         names: {
-            blocking: 'Ads and trackers',
-            blockThirdPartyCookies: 'Cross-site cookies',
+            blocking: 'Ad blocking',
+            blockThirdPartyCookies: 'Cookie blocking',
             httpsFirst: 'HTTPS first',
             cleanLinks: 'Clean links',
-            privacyControl: 'Do not sell',
-            limitWebRtc: 'WebRTC leaks',
+            privacyControl: 'Do-not-sell signal',
+            limitWebRtc: 'WebRTC limits',
         },
     },
     protections: {

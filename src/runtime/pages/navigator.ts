@@ -145,6 +145,10 @@ export class Navigator {
         if (!page || !this.admit({ page, ...details, byApp: false })) {
             return { allow: false };
         }
+        if (page.current.url === BLANK_URL) {
+            // The new tab page would show until this commits.
+            this.events.emit('requested', tabId, details.url);
+        }
         const ready = this.setup.apply(page);
         // Android runs no command until it has this answer. It holds the document again in the request hook.
         return this.port.capabilities.blocking === 'requestHook'
