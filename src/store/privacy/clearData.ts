@@ -30,6 +30,7 @@ async function erase({ runtime }: Environment, { kinds, reach, ...scope }: Clear
     const erasers: Partial<Record<DataKind, () => Promise<unknown>>> = {
         history: () => eraseHistory(runtime, scope, reach),
         downloads: () => runtime.downloads.clear({ from: since, site }),
+        chats: () => runtime.assistant.chats.clear(scope),
         siteSettings: () => runtime.sites.clear(scope),
         counts: () => runtime.weeklyCount.clear(since),
     };
