@@ -54,6 +54,16 @@ test('old and new markup alike give paragraphs', async ({ page }) => {
     }
 });
 
+test('an article in a container with a misleading name is preferred to its summary', async ({ page }) => {
+    const names = ['Ann', 'Bo', 'Cy', 'Di', 'Ed', 'Flo', 'Gus', 'Hal'];
+    const { paragraphs } = await read(
+        page,
+        `<meta property="og:type" content="article"><div><h1>The late boat</h1>${prose('In short')}</div>
+        <div class="sidebar-layout">${names.map(name => `<div>${text(name)}</div>`).join('')}</div>`,
+    );
+    expect(paragraphs).toEqual(names.map(text));
+});
+
 test('a front page is no article, and gives the text that it shows', async ({ page }) => {
     const teaser = `<div><h2><a href="/story">The late boat</a></h2>${prose('Ann')}</div>`;
     const { isArticle, paragraphs } = await read(page, teaser.repeat(8));

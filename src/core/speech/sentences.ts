@@ -2,7 +2,7 @@
 export const UTTERANCE_LIMIT = 600;
 
 /** A full stop counts before a capital, and not after what may be an initial or a title, such as "Dr." */
-const SENTENCE_END = /[。！？]+[」』”）]*|\n|(?:[!?…؟।]|(?<!\b[A-Z][a-z]{0,3})\.)["'”’)]*\s(?![a-z\d])/g;
+const SENTENCE_END = /[。！？]+[」』”）]*|\n|(?:[!?…؟।]|\.["”]|(?<!\b[A-Z][a-z]{0,3})\.)["'”’)]*\s(?![a-z\d])/g;
 const CLAUSE_ENDS = [', ', '; ', '，', '、', ' '];
 const SILENT = /^[\s!-/:-@[-`{-~\u2000-\u206f\u3000-\u3003]*$/;
 

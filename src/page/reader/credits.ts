@@ -1,9 +1,10 @@
 import { type ImageBlock, LIMITS, textOf } from '../../core/reader/article';
-import { webAddress } from './images';
+import { webAddress } from './addresses';
+import { isHeading } from './measures';
 import type { Box, Outline, Piece } from './outline';
-import { isHeading } from './winnow';
 
 const LONGEST_BYLINE = 100;
+const PUNCTUATION = /[\s!-/:-@[-`{-\u00bf\u2000-\u206f\u3000-\u303f]/g;
 
 function meta(name: string): string {
     return document.querySelector<HTMLMetaElement>(`meta[property="${name}"],meta[name="${name}"]`)?.content ?? '';
@@ -14,7 +15,7 @@ function asLine(text: string): string {
 }
 
 function lettersOf(text: string): string {
-    return text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+    return text.toLowerCase().replace(PUNCTUATION, '');
 }
 
 /** The heading that the page's title repeats, or else its only top heading. */
@@ -28,6 +29,10 @@ export function findHeadline({ pieces }: Outline): Piece | undefined {
     const tops = headings.filter(({ box }) => box.tag === 'h1');
     const rank = (piece: Piece): number => piece.weight * (piece.box.tag === 'h1' ? 1.5 : 1);
     return repeated.sort((a, b) => rank(b) - rank(a))[0] ?? (tops.length === 1 ? tops[0] : undefined);
+}
+
+export function claimsToBeArticle(): boolean {
+    return meta('og:type') === 'article';
 }
 
 export function titleOf(headline: Piece | undefined): string {

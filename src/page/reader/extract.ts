@@ -1,6 +1,7 @@
 import type { Extract } from '../../core/reader/article';
-import { bylineOf, findHeadline, leadImageOf, titleOf } from './credits';
-import { findBody, isLink, proseOf } from './findBody';
+import { bylineOf, claimsToBeArticle, findHeadline, leadImageOf, titleOf } from './credits';
+import { findBody } from './findBody';
+import { isLink, proseOf, SHORT_ARTICLE } from './measures';
 import { type Box, Outline, type Piece } from './outline';
 import { winnow } from './winnow';
 
@@ -12,26 +13,33 @@ interface Reading {
     pieces: Piece[];
 }
 
-/** About three sentences. */
-const LEAST_PROSE = 200;
+/** About three sentences, or one under the headline of a page that says that it is an article. */
+const LEAST_PROSE = { usual: 200, claimed: 50 };
 
 /** A front page or a list of results has prose too, but only a snippet between one link and the next. */
-function readsOn(all: Piece[], kept: Set<Piece>): boolean {
+function readsOn(all: Piece[], kept: Set<Piece>, least: number): boolean {
     let prose = 0;
     return all.some(piece => {
         prose = isLink(piece) ? 0 : prose + (kept.has(piece) ? proseOf(piece) : 0);
-        return prose >= LEAST_PROSE;
+        return prose >= least;
     });
 }
 
-export function readPage(): Reading {
-    const outline = new Outline(document.body);
+function readOutline(outline: Outline): Reading {
     const headline = findHeadline(outline);
     const body = findBody(outline, headline?.box);
     const pieces = body ? winnow(outline, body, headline) : [];
-    return body && readsOn(outline.pieces.slice(body.start, body.end), new Set(pieces))
+    const least = LEAST_PROSE[headline && claimsToBeArticle() ? 'claimed' : 'usual'];
+    return body && readsOn(outline.pieces.slice(body.start, body.end), new Set(pieces), least)
         ? { outline, headline, body, pieces }
         : { outline, pieces: outline.pieces.filter(({ block }) => block.kind !== 'image') };
+}
+
+/** If little is found, the article may be in what was left out, so the whole page is read. */
+export function readPage(): Reading {
+    const reading = readOutline(new Outline(document.body, 'withoutClutter'));
+    const prose = reading.body ? reading.pieces.reduce((sum, piece) => sum + proseOf(piece), 0) : 0;
+    return prose > SHORT_ARTICLE ? reading : readOutline(new Outline(document.body, 'whole'));
 }
 
 export function extract(): Extract {

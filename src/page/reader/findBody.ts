@@ -1,34 +1,18 @@
+import { isHeading, isLink, isWithin, LABEL_WEIGHT, proseOf, sizeOf } from './measures';
 import type { Box, Outline, Piece } from './outline';
 import { isAside } from './roles';
 
-/** Lines shorter than this are labels as often as not. */
-const LABEL_WEIGHT = 25;
-export const SENTENCE_WEIGHT = 80;
 /** How much of a container's prose counts for the container around it. */
 const FADE = 0.6;
-const FLOWING = /^(p|ul|ol|li|dl|dd|blockquote|pre|tbody|tr)$/;
+/** Parts of a text, which are never the whole of one. */
+const FLOWING = /^(p|ul|ol|li|dl|dd|blockquote|pre|table|tbody|tr)$/;
+const LARGEST_TEASER = 8;
 
-/** Whether a piece is little but links. A paragraph that is rich in them has words of its own too. */
-export function isLink({ weight, linkWeight }: Piece): boolean {
-    return linkWeight > weight * 0.7 && weight - linkWeight < SENTENCE_WEIGHT;
-}
-
-/** How much a piece speaks for its surroundings being an article, or against. */
-export function proseOf(piece: Piece): number {
-    const { weight, linkWeight, role, block } = piece;
-    if (isLink(piece)) {
-        return -Math.min(weight, SENTENCE_WEIGHT) / 2;
-    }
-    const prose = role ? 0 : Math.max(0, weight - linkWeight - LABEL_WEIGHT);
-    return block.kind === 'paragraph' ? prose : prose / 2;
-}
-
-export function isWithin(inner: Box, outer: Box): boolean {
-    return inner.start >= outer.start && inner.end <= outer.end;
-}
-
-function sizeOf(box: Box): number {
-    return box.end - box.start;
+/** Another article's linked headline, with a few lines of it. */
+function isTeaser(box: Box, pieces: Piece[]): boolean {
+    const content = sizeOf(box) <= LARGEST_TEASER ? pieces.slice(box.start, box.end) : [];
+    const snippets = content.filter(piece => proseOf(piece) > LABEL_WEIGHT);
+    return snippets.length === 1 && content.some(piece => isHeading(piece) && isLink(piece));
 }
 
 /** Each box's prose, the nearest counting most. */
@@ -38,8 +22,10 @@ function scoreBoxes({ pieces, boxes }: Outline): Map<Box, number> {
     pieces.forEach(piece => credit(piece.box, proseOf(piece)));
     for (const box of boxes) {
         if (box.parent && !isAside(box.role)) {
-            const flows = FLOWING.test(box.tag) || sizeOf(box) === 1 || sizeOf(box) === sizeOf(box.parent);
-            credit(box.parent, Math.max(-100, scores.get(box) ?? 0) * (flows ? 1 : FADE));
+            const flows =
+                (FLOWING.test(box.tag) && box.tag !== 'li') || sizeOf(box) === 1 || sizeOf(box) === sizeOf(box.parent);
+            const share = isTeaser(box, pieces) ? 0.1 : flows ? 1 : FADE;
+            credit(box.parent, Math.max(-100, scores.get(box) ?? 0) * share);
         }
     }
     return scores;
@@ -66,17 +52,27 @@ function isTwin(box: Box, other: Box): boolean {
     return box.tag === other.tag && box.element.classList[0] === other.element.classList[0];
 }
 
-/** Pages cut an article into like containers, to put pictures and adverts between them. This finds what holds all. */
+/** Whether a box is in `outer`, with nothing between the two that is set aside. */
+function belongsTo(outer: Box, box: Box | null): boolean {
+    return box === outer || (box !== null && !isAside(box.role) && belongsTo(outer, box.parent));
+}
+
+/**
+ * Pages cut an article into like containers, to put adverts between them, or fold away all but its first paragraphs.
+ * This finds the box that holds every part.
+ */
 function widen(best: Box, boxes: Box[], scores: Map<Box, number>): Box {
     const isNamed = best.element.classList.length > 0 || best.tag === 'section';
-    const twins = boxes.filter(box => isNamed && isTwin(box, best) && (scores.get(box) ?? 0) > 2 * LABEL_WEIGHT);
+    const withProse = boxes.filter(box => (scores.get(box) ?? 0) > 2 * LABEL_WEIGHT);
     let body = best;
     for (let box = best, steps = 0; box.parent && box.tag !== 'article' && steps < 2; box = box.parent) {
         const [inner, outer] = [box, box.parent];
-        steps += Number(sizeOf(outer) > sizeOf(inner));
-        if (twins.some(twin => isWithin(twin, outer) && !isWithin(twin, inner))) {
+        const beside = withProse.filter(other => other !== outer && !isWithin(other, inner) && belongsTo(outer, other));
+        const paragraphs = beside.filter(({ tag, parent }) => tag === 'p' && parent === outer);
+        if (paragraphs.length > 1 || (isNamed && beside.some(other => isTwin(other, best)))) {
             body = outer;
         }
+        steps += Number(sizeOf(outer) > sizeOf(inner));
     }
     return body;
 }

@@ -1,4 +1,5 @@
 import { type ImageBlock, LIMITS } from '../../core/reader/article';
+import { ifWebAddress, webAddress } from './addresses';
 
 const LAZY_SOURCE = /^data-(?:lazy-?|original-|hi-?res-|full-|actual)?(?:src|original|lazy|url)$/;
 const LAZY_SET = /^data-(?:lazy-)?srcset$/;
@@ -8,21 +9,18 @@ const WANTED_WIDTH = 800;
 /** Anything smaller is an icon, a portrait beside a name, or a counter. */
 const SMALLEST = { width: 120, height: 40 };
 
-export function webAddress(address: string | null | undefined): string | undefined {
-    try {
-        const { href } = new URL(address || 'about:blank', document.baseURI);
-        return /^https?:/.test(href) && href.length <= LIMITS.address ? href : undefined;
-    } catch {
-        return undefined;
-    }
-}
-
-function bestOf(sourceSet: string = ''): string | undefined {
+function bestOf(sourceSet: string): string | undefined {
     const candidates = Array.from(sourceSet.matchAll(CANDIDATE), ([, address, size = '1', unit]) => ({
         address,
         width: unit === 'w' ? Number(size) : (Number(size) * WANTED_WIDTH) / 2,
     })).sort((a, b) => a.width - b.width);
     return (candidates.find(({ width }) => width >= WANTED_WIDTH) ?? candidates.pop())?.address;
+}
+
+/** A lazy picture may state the size of its one-pixel placeholder, which says nothing of its own. */
+function statedSize(image: HTMLImageElement, isLazy: boolean): number[] {
+    const size = ['width', 'height'].map(side => Number(image.getAttribute(side)));
+    return isLazy && size.includes(1) ? [0, 0] : size;
 }
 
 /** The picture that an element shows, or will show once it is scrolled to. */
@@ -31,9 +29,7 @@ export function imageOf(image: HTMLImageElement): ImageBlock | null {
     const read = (name: RegExp): string => image.getAttribute(attributes.find(key => name.test(key)) ?? '') ?? '';
     const lazy = webAddress(bestOf(read(LAZY_SET))) ?? webAddress(read(LAZY_SOURCE));
     const isShown = image.naturalWidth > 1 && (!lazy || lazy === image.currentSrc);
-    const [width, height] = isShown
-        ? [image.naturalWidth, image.naturalHeight]
-        : [Number(image.getAttribute('width')), Number(image.getAttribute('height'))];
+    const [width, height] = isShown ? [image.naturalWidth, image.naturalHeight] : statedSize(image, lazy !== undefined);
     const shownWidth = (isShown && image.width) || width;
     if ((shownWidth > 0 && shownWidth < SMALLEST.width) || (height > 0 && height < SMALLEST.height)) {
         return null;
@@ -41,7 +37,7 @@ export function imageOf(image: HTMLImageElement): ImageBlock | null {
     const isInline = isShown && image.src.startsWith('data:image/') && image.src.length <= LIMITS.inlineImage;
     const src =
         lazy ??
-        webAddress(image.currentSrc) ??
+        ifWebAddress(image.currentSrc) ??
         webAddress(bestOf(image.srcset)) ??
         (isInline ? image.src : webAddress(image.getAttribute('src')));
     if (!src || (!lazy && image.naturalWidth === 1)) {

@@ -1,6 +1,7 @@
 import { type Block, LIMITS, type TextBlock } from '../../core/reader/article';
-import { imageOf, webAddress } from './images';
-import { createRoleReader, isAside, isForScreenReaders, type Role } from './roles';
+import { isBlockTag, isNeverRead, KINDS, layoutOf, styleWithin } from './elements';
+import { imageOf } from './images';
+import { createRoleReader, isAside, mayHoldArticle, type Role } from './roles';
 import { Run, type Style } from './run';
 import { joinTable } from './tables';
 
@@ -30,49 +31,13 @@ export interface Piece {
     last: Node;
 }
 
-const tags = (names: string): Set<string> => new Set(names.split(' '));
-
-const FIELDS = tags('input textarea select datalist output button');
-const WITHOUT_TEXT = tags('script style noscript template svg canvas iframe object audio video rt rp annotation');
-const BLOCKS = tags('div p li ul ol section article main aside nav header footer figure table h1 h2 h3 h4 h5 h6');
-const KINDS = new Map<string, TextBlock['kind']>([
-    ['pre', 'code'],
-    ...['h1', 'h2'].map(tag => [tag, 'heading'] as const),
-    ...['h3', 'h4', 'h5', 'h6'].map(tag => [tag, 'subheading'] as const),
-]);
-const STYLES = new Map<string, Style>([
-    ...['b', 'strong', 'th', 'dt'].map(tag => [tag, { bold: true }] as const),
-    ...['i', 'em', 'cite'].map(tag => [tag, { italic: true }] as const),
-    ...['code', 'kbd', 'samp', 'tt'].map(tag => [tag, { code: true }] as const),
-    ...['s', 'del', 'strike'].map(tag => [tag, { struck: true }] as const),
-]);
-
+const { ELEMENT_NODE, TEXT_NODE } = Node;
 const ELEMENT_LIMIT = 300_000;
 const NESTING_LIMIT = 500;
 /** A long text is taken in stretches, cut at a line's end or a space, so that no block outgrows its limit. */
 const STRETCH = /[^]{1,4000}$|[^]{1,4000}\n|[^]{1,4000}[\s。]|[^]{1,4000}/gu;
-
-/** What the user types stays out, wherever the page keeps it. */
-function isField(element: Element, tag: string): boolean {
-    return (
-        FIELDS.has(tag) ||
-        (element.getAttribute('contenteditable') ?? 'false') !== 'false' ||
-        /textbox|searchbox|combobox/.test(element.getAttribute('role') ?? '')
-    );
-}
-
-/** A text's lines, where the page's style has it keep them. */
-function linesOf({ data }: Text, { kind, element }: Box): string[] {
-    const mayKeepThem = kind !== 'code' && data.trim().includes('\n');
-    return mayKeepThem && getComputedStyle(element).whiteSpace.startsWith('pre') ? data.split('\n') : [data];
-}
-
-function styleWithin(element: Element, tag: string, outer: Style): Style {
-    if (tag === 'a' && element.hasAttribute('href')) {
-        return { ...outer, href: webAddress((element as HTMLAnchorElement).href) };
-    }
-    return STYLES.has(tag) ? { ...outer, ...STYLES.get(tag) } : outer;
-}
+/** Single spaces are left alone, which spares most texts from being copied. */
+const LOOSE_SPACE = /\s{2,}|[^\S ]/g;
 
 /** All that a page shows, in order, from one walk that changes nothing. Every later step works on this alone. */
 export class Outline {
@@ -81,6 +46,7 @@ export class Outline {
     readonly boxes: Box[] = [];
     isCut = false;
     private readonly roleOf = createRoleReader();
+    private readonly isVeiled: boolean;
     private run: Run | null = null;
     private isAfterSpace = false;
     private marker: string | undefined;
@@ -88,7 +54,13 @@ export class Outline {
     private characters = 0;
     private nesting = 0;
 
-    constructor(body: HTMLElement) {
+    /** Menus, sidebars and footers are most of a page, so leaving them out saves most of the time. */
+    constructor(
+        body: HTMLElement,
+        private readonly extent: 'whole' | 'withoutClutter',
+    ) {
+        // A page can keep all of itself invisible until its scripts have run.
+        this.isVeiled = getComputedStyle(body).visibility === 'hidden';
         if (!body.isContentEditable) {
             this.readBox(body, 'body', null, null, {});
         }
@@ -134,25 +106,25 @@ export class Outline {
     }
 
     private readChildren(element: Element, tag: string, box: Box, style: Style, role: Role): void {
-        const slotted = tag === 'slot' ? (element as HTMLSlotElement).assignedNodes() : [];
+        const slotted = tag === 'slot' && (element as HTMLSlotElement).assignedNodes();
         this.nesting++;
-        slotted.forEach(node => this.readNode(node, box, style, role));
-        const first = slotted.length > 0 ? null : (element.shadowRoot ?? element).firstChild;
-        for (let node = first; node && !this.isCut; node = node.nextSibling) {
-            this.readNode(node, box, style, role);
+        if (slotted && slotted.length > 0) {
+            for (const node of slotted) {
+                this.readNode(node, box, style, role);
+            }
+        } else {
+            for (let node = (element.shadowRoot ?? element).firstChild; node && !this.isCut; node = node.nextSibling) {
+                this.readNode(node, box, style, role);
+            }
         }
         this.nesting--;
     }
 
     private readNode(node: Node, box: Box, style: Style, role: Role): void {
-        if (node.nodeType === Node.TEXT_NODE) {
-            linesOf(node as Text, box).forEach((line, index) => {
-                if (index > 0) {
-                    this.readBreak(box);
-                }
-                this.readText(node, line, box, style, role);
-            });
-        } else if (node.nodeType === Node.ELEMENT_NODE && this.nesting < NESTING_LIMIT) {
+        const { nodeType } = node;
+        if (nodeType === TEXT_NODE) {
+            this.readText(node as Text, box, style, role);
+        } else if (nodeType === ELEMENT_NODE && this.nesting < NESTING_LIMIT) {
             this.isCut ||= ++this.elements > ELEMENT_LIMIT;
             this.readElement(node as Element, box, style, role);
         }
@@ -160,28 +132,26 @@ export class Outline {
 
     private readElement(element: Element, box: Box, outer: Style, outerRole: Role): void {
         const tag = element.localName;
-        if (WITHOUT_TEXT.has(tag) || isField(element, tag) || isForScreenReaders(element)) {
+        if (isNeverRead(element, tag)) {
             return;
         }
-        const { display, visibility } = getComputedStyle(element);
-        // A page can keep all of itself invisible until its scripts have run.
-        if (display === 'none' || (visibility === 'hidden' && getComputedStyle(box.element).visibility !== 'hidden')) {
+        // Highlighters name their spans `comment` and the like.
+        const role = box.kind === 'code' ? null : this.roleOf(element, tag);
+        const layout = this.isLeftOut(element, tag, role) ? 'none' : layoutOf(element, tag);
+        if (layout === 'none') {
             return;
         }
-        if (tag === 'br') {
-            return this.readBreak(box);
-        }
-        const isInline = display === 'inline' || (/inline|contents|ruby|math/.test(display) && !BLOCKS.has(tag));
-        if (box.kind === 'code') {
-            // Highlighters give each line an element, and name their spans `comment` and the like.
-            this.readChildren(element, tag, box, outer, null);
-            return isInline || this.run?.endsLine ? undefined : this.readBreak(box);
-        }
-        const role = this.roleOf(element, tag);
         const style = styleWithin(element, tag, outer);
-        if (tag === 'img') {
+        if (tag === 'br') {
+            this.readBreak(box);
+        } else if (box.kind === 'code') {
+            this.readChildren(element, tag, box, outer, null);
+            if (layout === 'block' && !this.run?.endsLine) {
+                this.readBreak(box);
+            }
+        } else if (tag === 'img') {
             this.readImage(element as HTMLImageElement, box, outerRole);
-        } else if (isInline) {
+        } else if (layout === 'inline') {
             this.readChildren(element, tag, box, style, isAside(role) && !style.code ? role : outerRole);
         } else {
             this.endRun(box);
@@ -189,9 +159,34 @@ export class Outline {
         }
     }
 
-    private readText(node: Node, data: string, box: Box, style: Style, role: Role): void {
+    private isLeftOut(element: Element, tag: string, role: Role): boolean {
+        const isClutter = (role === 'clutter' || role === 'comments') && isBlockTag(tag);
+        return role === 'unseen' || (isClutter && this.extent === 'withoutClutter' && !mayHoldArticle(element));
+    }
+
+    private readText(node: Text, box: Box, style: Style, role: Role): void {
+        const { data } = node;
+        const words = data.trim();
+        if (box.kind === 'code' || (words === '' && this.run)) {
+            this.readLine(node, data, box, style, role);
+        } else if (words !== '') {
+            const look = getComputedStyle(node.parentElement ?? box.element);
+            if (look.visibility === 'hidden' && !this.isVeiled) {
+                return;
+            }
+            const lines = words.includes('\n') && look.whiteSpace.startsWith('pre') ? data.split('\n') : [data];
+            for (let index = 0; index < lines.length; index++) {
+                if (index > 0) {
+                    this.readBreak(box);
+                }
+                this.readLine(node, lines[index], box, style, role);
+            }
+        }
+    }
+
+    private readLine(node: Text, data: string, box: Box, style: Style, role: Role): void {
         const isCode = box.kind === 'code';
-        const whole = isCode ? data : data.replace(/\s+/g, ' ');
+        const whole = isCode ? data : data.replace(LOOSE_SPACE, ' ');
         for (const stretch of whole.length > 4000 ? (whole.match(STRETCH) ?? []) : [whole]) {
             const text = isCode || (this.run && !this.isAfterSpace) ? stretch : stretch.trimStart();
             if (text !== '' && !this.isCut) {

@@ -1,15 +1,11 @@
 import { textOf } from '../../core/reader/article';
-import { isLink, isWithin, proseOf, SENTENCE_WEIGHT } from './findBody';
+import { isHeading, isLink, isWithin, proseOf, SENTENCE_WEIGHT, SHORT_ARTICLE, sizeOf } from './measures';
 import type { Box, Outline, Piece } from './outline';
 import { isAside, type Role } from './roles';
 
 const SENTENCE_END = /[.!?…。！？؟।]["'”’»)」』]*$/;
 const ADVERT_LABEL =
     /^[\s–—-]*(ad|advert|advertisement|sponsored|anzeige|werbung|publicidade?|publicité|pubblicità|реклама|广告|広告)[\s:–—-]*$/i;
-
-export function isHeading({ block }: Piece): boolean {
-    return block.kind === 'heading' || block.kind === 'subheading';
-}
 
 /** Running totals, from which the sum over any box is one subtraction. */
 function summed(pieces: Piece[], measure: (piece: Piece) => number): (box: Box) => number {
@@ -26,7 +22,9 @@ function judgeBoxes({ pieces, boxes }: Outline, body: Box): Map<Box | null, Role
     const pictures = summed(pieces, piece => Number(piece.block.kind === 'image'));
 
     function judge(box: Box): Role {
-        if (prose(box) > prose(body) / 2) {
+        // Whatever its name, a box is the article if little would be left without it.
+        const rest = prose(body) - prose(box);
+        if (rest === 0 || (rest < Math.min(prose(box), SHORT_ARTICLE) && box.role !== 'comments')) {
             return null;
         }
         if (isAside(box.role)) {
@@ -35,7 +33,7 @@ function judgeBoxes({ pieces, boxes }: Outline, body: Box): Map<Box | null, Role
         if (box.tag === 'figure' && pictures(box) > 0) {
             return 'caption';
         }
-        const isList = box.end - box.start > 1 && !box.isQuoted && box.tag !== 'p' && box.tag !== 'table';
+        const isList = sizeOf(box) > 1 && !box.isQuoted && box.tag !== 'p' && box.tag !== 'table';
         return isList && linkWeight(box) > weight(box) * 0.6 ? 'clutter' : null;
     }
 
@@ -50,12 +48,8 @@ function judgeBoxes({ pieces, boxes }: Outline, body: Box): Map<Box | null, Role
 /** A line that only points to another page: "Read more: …", or a headline that is a link. */
 function isPointer(piece: Piece): boolean {
     const { block, box } = piece;
-    if (!('spans' in block) || box.isQuoted || !isLink(piece)) {
-        return false;
-    }
-    const here = `${location.href.split('#')[0]}#`;
-    const isOwnAnchor = isHeading(piece) && block.spans.some(({ href }) => href?.startsWith(here));
-    return !isOwnAnchor && (box.depth === 0 || isHeading(piece)) && !/https?:\/\/|www\./.test(textOf(block));
+    const standsAlone = !box.isQuoted && block.kind !== 'table' && (box.depth === 0 || isHeading(piece));
+    return standsAlone && isLink(piece) && !/https?:\/\/|www\./.test(textOf(block));
 }
 
 function isStray(piece: Piece): boolean {
