@@ -60,6 +60,7 @@ test.each([
     ['quotes', '> '.repeat(9000)],
     ['lists', `${'- '.repeat(9000)}a`],
     ['emphasis', '*a '.repeat(3000) + 'a* '.repeat(3000)],
+    ['unpaired marks', 'a* '.repeat(3000) + '*b*'],
     ['images', '!['.repeat(3000) + '](a)'.repeat(3000)],
     ['cells', `${'|a'.repeat(200)}\n${'|-'.repeat(200)}\n${'|a\n'.repeat(200)}`],
 ])('a reply of endless %s is shown as plain text', (_, text) => {

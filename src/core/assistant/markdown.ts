@@ -6,9 +6,15 @@ export type { BlockNode, InlineNode };
 const LENGTH_LIMIT = 40_000;
 const DEPTH_LIMIT = 60;
 const NODE_LIMIT = 10_000;
+const PAIRING_LIMIT = 1_000_000;
 
 /** Such as [¶3], [¶3, ¶5] and [¶3–5]. */
 const CITATION = / ?\[(¶ ?\d[\d ¶,;–-]{0,60})\]/g;
+
+/** The parser may try each mark of a paragraph against every other. */
+function countPairings(text: string): number {
+    return text.split('\n\n').reduce((count, paragraph) => count + (paragraph.match(/[*_[<]/g)?.length ?? 0) ** 2, 0);
+}
 
 function countNodes(tree: unknown, depth: number): number {
     if (typeof tree !== 'object' || tree === null) {
@@ -21,8 +27,11 @@ function countNodes(tree: unknown, depth: number): number {
 
 export function parseReply(text: string): BlockNode[] {
     const plain: BlockNode[] = [{ type: 'paragraph', children: [{ type: 'text', text }] }];
+    if (text.length > LENGTH_LIMIT || countPairings(text) > PAIRING_LIMIT) {
+        return plain;
+    }
     try {
-        const blocks = text.length > LENGTH_LIMIT ? plain : new MarkdownParser().parse(text);
+        const blocks = new MarkdownParser().parse(text);
         return countNodes(blocks, 0) > NODE_LIMIT ? plain : blocks;
     } catch {
         // Thousands of nested quotes overflow the parser's own stack.

@@ -21,14 +21,19 @@ export function Chip({ text, label = text, icon, endIcon, isOn, onPress }: ChipP
     const { accent, card, border } = useTheme();
     const tone = isOn ? 'accent' : 'text';
     const ground = isOn ? { backgroundColor: tint(accent) } : { backgroundColor: card, borderColor: border };
+    const renderIcon = (name: IconName): ReactElement => (
+        <View>
+            <Icon name={name} size={15} tone={tone} />
+        </View>
+    );
     return (
         <Touchable label={label} onPress={onPress} style={styles.target}>
             <View style={[styles.face, ground]}>
-                {icon && <Icon name={icon} size={15} tone={tone} />}
+                {icon && renderIcon(icon)}
                 <Text size="small" weight="medium" tone={tone} numberOfLines={1} style={styles.text}>
                     {text}
                 </Text>
-                {endIcon && <Icon name={endIcon} size={15} tone={tone} />}
+                {endIcon && renderIcon(endIcon)}
             </View>
         </Touchable>
     );

@@ -6,7 +6,7 @@ import { parseReply } from '../../../core/assistant/markdown';
 import type { PageCopy } from '../../../core/assistant/pageCopy';
 import { useAttempt } from '../../../hooks/useStore';
 import { openFromChat, showParagraph } from '../../../store/assistant/sheet';
-import { copyText } from '../../../store/notice/thunks';
+import { copyLink } from '../../../store/privacy/links';
 import { Blocks } from './Blocks';
 import { type Targets, TargetsContext } from './Spans';
 
@@ -40,7 +40,7 @@ export function Markdown({ text, page }: MarkdownProps): ReactElement {
                     onClose={() => setLink(null)}
                     choices={[
                         { icon: 'newTab', title: t('common.open'), onPress: () => attempt(openFromChat(link)) },
-                        { icon: 'copy', title: t('common.copy'), onPress: () => attempt(copyText(link)) },
+                        { icon: 'copy', title: t('common.copy'), onPress: () => attempt(copyLink(link)) },
                     ]}
                 />
             )}

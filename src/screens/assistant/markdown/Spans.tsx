@@ -32,7 +32,7 @@ export function Spans({ nodes }: SpansProps): ReactNode {
     function renderCitation(index: number, key: number): ReactElement {
         return (
             <Span key={key}>
-                {' '}
+                {'\u00a0'}
                 <Span
                     role="link"
                     aria-label={t('assistant.paragraph', { number: index + 1 })}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { IconButton, Input } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
 import { isReplying, QUESTION_LIMIT } from '../../../core/assistant/chat';
@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
     composer: { gap: SPACE.tight },
     row: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
     input: { flex: 1, maxHeight: 120, paddingHorizontal: 12, paddingVertical: 12, borderRadius: RADIUS.control },
-    oneLine: { height: 44 },
+    oneLine: { height: 24 + 20 * PixelRatio.getFontScale() },
 });
