@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
+import { ConditionBox } from './ConditionBox';
 import { Group, type PanelProps } from './Group';
 
 /** What downloads depend on besides the network, and the notification that keeps them going. */
 export function PowerGroup({ phone }: PanelProps): ReactElement {
-    const { battery, isNearlyFull, notification } = phone.now;
+    const { battery, notification } = phone.now;
     return (
         <Group title="Battery and storage">
             <label>
@@ -23,14 +24,7 @@ export function PowerGroup({ phone }: PanelProps): ReactElement {
                 />
                 charging
             </label>
-            <label>
-                <input
-                    type="checkbox"
-                    checked={isNearlyFull}
-                    onChange={event => phone.set({ isNearlyFull: event.target.checked })}
-                />
-                storage nearly full
-            </label>
+            <ConditionBox phone={phone} condition="isNearlyFull" label="storage nearly full" />
             <p aria-label="Notification">{notification}</p>
         </Group>
     );

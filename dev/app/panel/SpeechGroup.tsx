@@ -1,27 +1,14 @@
 import type { ReactElement } from 'react';
+import { ConditionBox } from './ConditionBox';
 import { Group, type PanelProps } from './Group';
 
 /** The speech engine: whether it has voices, and what it is saying. */
 export function SpeechGroup({ phone }: PanelProps): ReactElement {
-    const { hasVoices, holdsSpeech, utterance } = phone.now;
+    const { utterance } = phone.now;
     return (
         <Group title="Speech">
-            <label>
-                <input
-                    type="checkbox"
-                    checked={hasVoices}
-                    onChange={event => phone.set({ hasVoices: event.target.checked })}
-                />
-                voices installed
-            </label>
-            <label>
-                <input
-                    type="checkbox"
-                    checked={holdsSpeech}
-                    onChange={event => phone.set({ holdsSpeech: event.target.checked })}
-                />
-                hold each sentence
-            </label>
+            <ConditionBox phone={phone} condition="hasVoices" label="voices installed" />
+            <ConditionBox phone={phone} condition="holdsSpeech" label="hold each sentence" />
             <button disabled={!utterance} onClick={() => phone.set({ utterance: null })}>
                 Finish sentence
             </button>
