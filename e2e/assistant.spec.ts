@@ -211,6 +211,23 @@ test('the chip decides whether the page is sent, prompts and the language apply,
     expect(await phone.page.evaluate(() => location.pathname)).toBe('/market');
 });
 
+test('a citation opens its page when the tab has left it, and Clear data erases the chat', async ({ phone }) => {
+    await addModels(phone, {});
+    await phone.visit('news.localhost');
+    await phone.tap('Assistant', 'Summarise page');
+    await expectReplies(phone, 1);
+    await closeSheet(phone);
+    await phone.visit('news.localhost/market');
+    await phone.loading(() => phone.tap('Assistant', 'Chats', TITLE, 'Show paragraph 4'));
+    expect(await phone.page.evaluate(() => location.pathname)).toBe('/');
+
+    expect(filesHolding(phone, 'Summarise this page')).toEqual(['winnow.db']);
+    await phone.tap('Menu', 'Settings', 'Clear data');
+    await phone.control('Assistant chats').check();
+    await phone.tap('Clear now', 'Clear');
+    await expect.poll(() => filesHolding(phone, 'Summarise this page')).toEqual([]);
+});
+
 test('an incognito chat reopens no saved one, is never stored, and ends with incognito', async ({ phone }) => {
     await addModels(phone, {});
     await phone.visit('news.localhost');
