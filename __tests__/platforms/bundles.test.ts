@@ -4,6 +4,9 @@ import { scratchFolder } from '../support/files';
 import { run } from './run';
 
 const HERMESC = `node_modules/hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx' : 'linux64'}-bin/hermesc`;
+const GRADLE_FLAGS = JSON.parse(/hermesFlags = (.*)/.exec(readFileSync('android/app/build.gradle', 'utf8'))[1]);
+/** The compiler as each platform's release build calls it. */
+const COMPILERS = { android: [HERMESC, ...GRADLE_FLAGS], ios: ['ios/hermesc.sh', '-O', '-output-source-map'] };
 const BYTECODE_LIMIT = 5_500_000;
 
 test.each(['android', 'ios'])(
@@ -29,7 +32,7 @@ test.each(['android', 'ios'])(
             ),
         ).toEqual([]);
 
-        run(HERMESC, '-O', '-w', '-emit-binary', '-output-source-map', '-out', `${out}.hbc`, `${out}.js`);
+        run(...COMPILERS[platform], '-w', '-emit-binary', '-out', `${out}.hbc`, `${out}.js`);
         process.stdout.write(`${platform}: ${statSync(`${out}.hbc`).size} bytes of bytecode\n`);
         expect(statSync(`${out}.hbc`).size).toBeLessThanOrEqual(BYTECODE_LIMIT);
     },
