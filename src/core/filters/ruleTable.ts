@@ -38,7 +38,8 @@ export function rulesUnder(
 ): string[] {
     const bucket = 1 + ((hash >>> TAG_BITS) % index[0]);
     const rules: string[] = [];
-    for (let at = index[bucket], end = index[bucket + 1]; at < end; at++) {
+    // One damaged byte could make a bucket seem to hold billions.
+    for (let at = index[bucket], end = Math.min(index[bucket + 1], index.length); at < end; at++) {
         if (((index[at] ^ hash) & TAG_MASK) !== 0) {
             continue;
         }
