@@ -63,6 +63,7 @@ export class AppRun {
                 query: (name, sql, parameters) => sqlite.open(name).query(sql, parameters ?? []),
                 transact: (name, statements) => sqlite.open(name).transact(statements),
                 destroy: name => sqlite.open(name).destroy(),
+                moveTo: (name, newName) => sqlite.open(name).moveTo(newName),
             },
             files: createFiles(folder),
             http: httpByHandle(http),

@@ -18,5 +18,8 @@ export function createKeyValues(database: Database): KeyValues {
         async remove(key) {
             await query('DELETE FROM entries WHERE key = ?', key);
         },
+        async clear() {
+            await query('DELETE FROM entries');
+        },
     };
 }

@@ -1,7 +1,10 @@
-import { rmSync } from 'node:fs';
+import { existsSync, renameSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { Database as Connection } from 'node-sqlite3-wasm';
 import type { Database, Sql, SqlRow, SqlValue } from '../../src/services/storage';
+
+/** A database is its file and, in the middle of a write, a journal beside it. */
+const SUFFIXES = ['-journal', ''];
 
 function run(connection: Connection, sql: string, parameters: SqlValue[] = []): SqlRow[] {
     const bound = parameters.map(value => (typeof value === 'object' && value ? new Uint8Array(value) : value));
@@ -40,9 +43,14 @@ export class Sqlite implements Sql {
                 }
             },
             destroy: async () => {
-                this.connections.get(path)?.close();
-                this.connections.delete(path);
-                rmSync(path, { force: true });
+                this.disconnect(path);
+                SUFFIXES.forEach(suffix => rmSync(path + suffix, { force: true }));
+            },
+            moveTo: async newName => {
+                this.disconnect(path);
+                for (const suffix of SUFFIXES.filter(each => existsSync(path + each))) {
+                    renameSync(path + suffix, join(this.folder, newName + suffix));
+                }
             },
         };
     }
@@ -52,6 +60,11 @@ export class Sqlite implements Sql {
         this.isClosed = true;
         this.connections.forEach(connection => connection.close());
         this.connections.clear();
+    }
+
+    private disconnect(path: string): void {
+        this.connect(path).close();
+        this.connections.delete(path);
     }
 
     private connect(path: string): Connection {

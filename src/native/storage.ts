@@ -1,7 +1,18 @@
 import { type DB, open, type SQLBatchTuple } from '@op-engineering/op-sqlite';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Mutex } from 'async-mutex';
+import BlobUtil from 'react-native-blob-util';
 import type { KeyValues, Sql, SqlRow } from '../services/storage';
+
+/** The journal goes first: left behind, it would be taken for that of the next database of this name. */
+async function moveDatabase(path: string, newName: string): Promise<void> {
+    const folder = path.slice(0, path.lastIndexOf('/'));
+    for (const suffix of ['-journal', '']) {
+        if (await BlobUtil.fs.exists(path + suffix)) {
+            await BlobUtil.fs.mv(path + suffix, `${folder}/${newName}${suffix}`);
+        }
+    }
+}
 
 export const sql: Sql = {
     open(name) {
@@ -9,6 +20,13 @@ export const sql: Sql = {
         const inOrder = new Mutex();
         let connection: DB | undefined;
         const connect = (): DB => (connection ??= open({ name }));
+
+        function giveUpConnection(): DB {
+            const last = connect();
+            connection = undefined;
+            return last;
+        }
+
         return {
             query: (text, parameters) =>
                 inOrder.runExclusive(async () => (await connect().execute(text, parameters)).rows as SqlRow[]),
@@ -18,7 +36,14 @@ export const sql: Sql = {
                 );
                 await inOrder.runExclusive(() => (batch.length > 0 ? connect().executeBatch(batch) : undefined));
             },
-            destroy: () => inOrder.runExclusive(() => connect().delete()),
+            destroy: () => inOrder.runExclusive(() => giveUpConnection().delete()),
+            moveTo: newName =>
+                inOrder.runExclusive(() => {
+                    const last = giveUpConnection();
+                    const path = last.getDbPath();
+                    last.close();
+                    return moveDatabase(path, newName);
+                }),
         };
     },
 };
@@ -29,5 +54,6 @@ export function createKeyValues(): KeyValues {
         get: key => storage.getItem(key),
         set: (key, value) => storage.setItem(key, value),
         remove: key => storage.removeItem(key),
+        clear: () => storage.clear(),
     };
 }

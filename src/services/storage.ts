@@ -7,8 +7,10 @@ export interface Database {
     query(sql: string, parameters?: SqlValue[]): Promise<SqlRow[]>;
     /** Applies all of the statements or none. */
     transact(statements: SqlStatement[]): Promise<void>;
-    /** Closes the database and deletes its file. */
+    /** Deletes the file. The next call finds an empty database. */
     destroy(): Promise<void>;
+    /** Gives the file another name, without reading it. The next call finds an empty database. */
+    moveTo(name: string): Promise<void>;
 }
 
 export interface Sql {
@@ -20,4 +22,5 @@ export interface KeyValues {
     get(key: string): Promise<string | null>;
     set(key: string, value: string): Promise<void>;
     remove(key: string): Promise<void>;
+    clear(): Promise<void>;
 }

@@ -3,6 +3,7 @@ import { type AssistantStorage, createAssistantStorage } from './assistant';
 import { BlockedCountsRepository } from './blockedCounts';
 import { CustomRulesRepository } from './customRules';
 import { DiagnosticsRepository } from './diagnostics';
+import { DataFile } from './dataFile';
 import { DownloadsRepository } from './downloads';
 import { FilterListsRepository } from './filterLists';
 import { BookmarksRepository } from './library/bookmarks';
@@ -27,6 +28,7 @@ export interface Storage {
     customRules: CustomRulesRepository;
     diagnostics: DiagnosticsRepository;
     downloads: DownloadsRepository;
+    file: DataFile;
     filterLists: FilterListsRepository;
     history: HistoryRepository;
     scriptData: ScriptDataRepository;
@@ -41,7 +43,8 @@ export interface Storage {
 }
 
 export function createStorage({ sql, keyValues }: Pick<Services, 'sql' | 'keyValues'>): Storage {
-    const database = sql.open('winnow.db');
+    const file = new DataFile(sql, keyValues);
+    const { database } = file;
     return {
         async prepare() {
             await database.query('PRAGMA foreign_keys = ON');
@@ -55,6 +58,7 @@ export function createStorage({ sql, keyValues }: Pick<Services, 'sql' | 'keyVal
         customRules: new CustomRulesRepository(database),
         diagnostics: new DiagnosticsRepository(database),
         downloads: new DownloadsRepository(database),
+        file,
         filterLists: new FilterListsRepository(database, keyValues),
         history: new HistoryRepository(database),
         scriptData: new ScriptDataRepository(database),

@@ -1,68 +1,82 @@
 import * as v from 'valibot';
 import { fromSections, type Snapshot, SNAPSHOT_FORMAT, toSections } from '../core/filters/snapshot';
-import type { Database, Sql } from '../services/storage';
+import type { Database, Sql, SqlRow, SqlStatement, SqlValue } from '../services/storage';
+import { storageFaultOf } from './faults';
 import { upsert, validRows } from './rows';
-
-const FILE = 'filters.db';
 
 const BytesOrNull = v.custom<ArrayBuffer | null>(value => typeof value === 'object');
 const SectionRow = v.object({ name: v.string(), text: v.string(), index: BytesOrNull });
 
-async function withTables(database: Database): Promise<Database> {
-    await database.transact([
-        ['CREATE TABLE IF NOT EXISTS sources (listId TEXT PRIMARY KEY, text TEXT NOT NULL)'],
-        [
-            `CREATE TABLE IF NOT EXISTS sections (
-                listId TEXT, name TEXT, format INTEGER, text TEXT, bytes BLOB, PRIMARY KEY (listId, name)
-            )`,
-        ],
-    ]);
-    return database;
-}
+const TABLES: SqlStatement[] = [
+    ['CREATE TABLE IF NOT EXISTS sources (listId TEXT PRIMARY KEY, text TEXT NOT NULL)'],
+    [
+        `CREATE TABLE IF NOT EXISTS sections (
+            listId TEXT, name TEXT, format INTEGER, text TEXT, bytes BLOB, PRIMARY KEY (listId, name)
+        )`,
+    ],
+];
 
 /** Lists' texts and compiled forms, in a database of their own that can be thrown away: all of it can be fetched again. */
 export class SnapshotsRepository {
-    private database: Promise<Database>;
+    private readonly database: Database;
+    private hasTables = false;
 
-    constructor(private readonly sql: Sql) {
-        const database = sql.open(FILE);
-        this.database = withTables(database).catch(() => this.replace(database));
+    constructor(sql: Sql) {
+        this.database = sql.open('filters.db');
     }
 
     /** Null if there is none, or it is damaged or of another format. */
     async load(listId: string): Promise<Snapshot | null> {
         const sql = 'SELECT name, text, bytes AS "index" FROM sections WHERE listId = ? AND format = ?';
-        const database = await this.database;
-        try {
-            return fromSections(validRows(await database.query(sql, [listId, SNAPSHOT_FORMAT]), SectionRow));
-        } catch {
-            this.database = this.replace(database);
-            return null;
-        }
+        return fromSections(validRows(await this.read(sql, [listId, SNAPSHOT_FORMAT]), SectionRow));
     }
 
     async loadSource(listId: string): Promise<string | null> {
-        const [row] = await (await this.database).query('SELECT text FROM sources WHERE listId = ?', [listId]);
+        const [row] = await this.read('SELECT text FROM sources WHERE listId = ?', [listId]);
         return typeof row?.text === 'string' ? row.text : null;
     }
 
-    async save(listId: string, source: string, snapshot: Snapshot): Promise<void> {
+    save(listId: string, source: string, snapshot: Snapshot): Promise<void> {
         const sections = toSections(snapshot).map(({ name, text, index }) =>
             upsert('sections', 'listId, name', { listId, name, format: SNAPSHOT_FORMAT, text, bytes: index }),
         );
-        await (await this.database).transact([upsert('sources', 'listId', { listId, text: source }), ...sections]);
+        return this.write([upsert('sources', 'listId', { listId, text: source }), ...sections]);
     }
 
-    async remove(listId: string): Promise<void> {
-        const database = await this.database;
-        await database.transact([
+    remove(listId: string): Promise<void> {
+        return this.write([
             ['DELETE FROM sources WHERE listId = ?', [listId]],
             ['DELETE FROM sections WHERE listId = ?', [listId]],
         ]);
     }
 
-    private async replace(damaged: Database): Promise<Database> {
-        await damaged.destroy();
-        return withTables(this.sql.open(FILE));
+    private read(sql: string, parameters: SqlValue[]): Promise<SqlRow[]> {
+        return this.despiteDamage(() => this.database.query(sql, parameters));
+    }
+
+    private write(statements: SqlStatement[]): Promise<void> {
+        return this.despiteDamage(() => this.database.transact(statements));
+    }
+
+    /** Whichever call meets damage starts the file anew. A full disk is no reason to. */
+    private async despiteDamage<Result>(call: () => Promise<Result>): Promise<Result> {
+        try {
+            return await this.withTables(call);
+        } catch (error) {
+            if (storageFaultOf(error) !== 'damaged') {
+                throw error;
+            }
+            this.hasTables = false;
+            await this.database.destroy();
+            return this.withTables(call);
+        }
+    }
+
+    private async withTables<Result>(call: () => Promise<Result>): Promise<Result> {
+        if (!this.hasTables) {
+            await this.database.transact(TABLES);
+            this.hasTables = true;
+        }
+        return call();
     }
 }

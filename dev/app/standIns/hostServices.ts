@@ -29,6 +29,7 @@ export function createHostServices(host: HostApi): Pick<Services, 'crypto' | 'ht
                 query: (...args) => host.database.query(name, ...args),
                 transact: statements => host.database.transact(name, statements),
                 destroy: () => host.database.destroy(name),
+                moveTo: newName => host.database.moveTo(name, newName),
             }),
         },
     };

@@ -23,11 +23,31 @@ export const common = {
     off: 'Off',
     failed: 'That did not work. Please try again.',
     diskFull: 'That could not be saved: the phone is out of space.',
+    damaged: 'Some of your data is damaged. Restart {{app}} to deal with it.',
     notAnAddress: 'Enter a web address, such as example.com.',
     trouble: {
         failed: {
             title: '{{app}} could not start',
             hint: 'Your data is untouched. Check that the phone has free space.',
+        },
+        diskFull: {
+            title: 'The phone is out of space',
+            hint: '{{app}} needs a little room to start. Your data is untouched. Free some space, then try again.',
+        },
+        damaged: {
+            title: 'Your data is damaged',
+            hint: 'The file with your tabs, bookmarks, history and settings cannot be read. It has been left as it is.',
+        },
+        partlyDamaged: {
+            title: 'Some of your data is damaged',
+            hint: 'You can carry on, and back up what can still be read. Whatever failed will go on failing until you start afresh.',
+        },
+        carryOn: 'Carry on',
+        afresh: {
+            offer: 'Start afresh',
+            title: 'Start with no data?',
+            hint: 'You can then restore a backup, or connect sync again. The damaged file stays on the phone under another name, until you clear all of your history.',
+            confirm: 'Set it aside and start',
         },
         dataTooNew: {
             title: 'Update {{app}} to go on',

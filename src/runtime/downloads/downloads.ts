@@ -118,8 +118,9 @@ export class Downloads {
             this.pageFiles.set(download.id, pageFile);
         }
         this.all.set([...this.all.value, download]);
-        this.unattended(this.repository.save([download]));
+        const saving = this.unattended(this.repository.save([download]));
         this.schedule();
+        await saving;
         return download.id;
     }
 

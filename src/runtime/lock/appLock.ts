@@ -95,6 +95,13 @@ export class AppLock {
         this.open();
     }
 
+    /** For when the settings have been lost. Sites' sign-ins and the assistant's keys have not, and stay guarded. */
+    async reinstate(): Promise<void> {
+        if (!this.isOpen && (await this.pin.exists())) {
+            await this.settings.change({ lockEnabled: true });
+        }
+    }
+
     async turnOff(): Promise<void> {
         this.requireProof();
         await this.settings.change({ lockEnabled: false });

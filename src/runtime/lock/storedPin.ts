@@ -28,6 +28,11 @@ export class StoredPin {
         await this.write(PIN_KEY, { salt, rounds: ROUNDS, hash, hadScreenLock: await owner.hasScreenLock() });
     }
 
+    /** One that cannot be read could not be checked either, so it counts as none. */
+    async exists(): Promise<boolean> {
+        return (await this.read(PIN_KEY, PinRecord).catch(() => null)) !== null;
+    }
+
     async remove(): Promise<void> {
         await Promise.all([PIN_KEY, MISSES_KEY].map(key => this.services.secrets.remove(key)));
     }

@@ -1,6 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { StorageFault } from '../../storage/faults';
 
-export type LaunchState = 'starting' | 'ready' | 'failed' | 'dataTooNew';
+/** `partlyDamaged` is for data that opens, but in which the last run met damage. */
+export type LaunchState = 'starting' | 'ready' | 'failed' | 'dataTooNew' | 'partlyDamaged' | StorageFault;
 
 export const launch = createSlice({
     name: 'launch',

@@ -14,8 +14,9 @@ export function deleteHistoryEntry(entry: HistoryEntry): Thunk<Promise<void>> {
 }
 
 export function clearHistory(range: TimeRange, reach: ClearReach, site?: string): Thunk<Promise<void>> {
-    return async (dispatch, _, { runtime, services, t }) => {
-        await eraseHistory(runtime, { since: startOfRange(range, services.clock.now()), site }, reach);
+    return async (dispatch, _, environment) => {
+        const { services, t } = environment;
+        await eraseHistory(environment, { since: startOfRange(range, services.clock.now()), site }, reach);
         dispatch(notice.actions.shown({ text: t('history.cleared') }));
     };
 }

@@ -1,11 +1,11 @@
+import { storageFaultOf } from '../../storage/faults';
 import type { Thunk } from '../types';
 import { notice } from './slice';
 
 export function reportFailure(error: unknown): Thunk {
     return (dispatch, _, { services, t }) => {
         services.logger.error('An action failed', error);
-        const isDiskFull = /disk is full|ENOSPC/.test(String(error));
-        dispatch(notice.actions.shown({ text: t(isDiskFull ? 'common.diskFull' : 'common.failed') }));
+        dispatch(notice.actions.shown({ text: t(`common.${storageFaultOf(error) ?? 'failed'}`) }));
     };
 }
 

@@ -1,6 +1,5 @@
 import type { ClearReach } from '../../core/library/history';
 import { type ClearScope, type DataKind, isOfSite, SITE_DATA_KINDS } from '../../core/privacy/dataKinds';
-import type { Runtime } from '../../runtime';
 import { notice } from '../notice/slice';
 import { selectShownIds, selectTabsOfKind } from '../tabs/selectors';
 import { closeTabs, wakeTab } from '../tabs/thunks';
@@ -14,8 +13,10 @@ interface Clearing extends ClearScope {
 const UNMOUNT_WAIT_MS = 3000;
 
 /** The history, and all else that tells of visits. */
-export async function eraseHistory(runtime: Runtime, scope: ClearScope, reach: ClearReach): Promise<void> {
+export async function eraseHistory(environment: Environment, scope: ClearScope, reach: ClearReach): Promise<void> {
+    const { runtime, storage } = environment;
     await Promise.all([
+        !scope.since && scope.site === undefined && storage.file.deleteFilesSetAside(),
         runtime.visits.clear(scope, reach),
         runtime.keepsakes.forgetAll(),
         runtime.userscripts.hosts.forgetContacts(),
@@ -23,12 +24,13 @@ export async function eraseHistory(runtime: Runtime, scope: ClearScope, reach: C
 }
 
 /** One kind that cannot be cleared does not spare the others. */
-async function erase({ runtime }: Environment, { kinds, reach, ...scope }: Clearing): Promise<void> {
+async function erase(environment: Environment, { kinds, reach, ...scope }: Clearing): Promise<void> {
+    const { runtime } = environment;
     const { since, site } = scope;
     const { commands } = runtime.web.port;
     const siteData = SITE_DATA_KINDS.filter(kind => kinds.includes(kind));
     const erasers: Partial<Record<DataKind, () => Promise<unknown>>> = {
-        history: () => eraseHistory(runtime, scope, reach),
+        history: () => eraseHistory(environment, scope, reach),
         downloads: () => runtime.downloads.clear({ from: since, site }),
         chats: () => runtime.assistant.chats.clear(scope),
         siteSettings: () => runtime.sites.clear(scope),

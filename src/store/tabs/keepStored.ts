@@ -1,6 +1,6 @@
 import { type EntityState, isAnyOf } from '@reduxjs/toolkit';
 import { attempt } from '../notice/thunks';
-import type { Wiring } from '../types';
+import type { State, Wiring } from '../types';
 import { selectActiveTab, selectShownIds } from './selectors';
 import { tabGroups, tabs } from './slice';
 import { photographShownTabs } from './thunks';
@@ -9,30 +9,46 @@ const STATE_SAVE_DELAY_MS = 500;
 
 const isLoading = isAnyOf(tabs.actions.loaded, tabGroups.actions.loaded);
 
-function difference<Item>(
-    now: EntityState<Item, string>,
-    before: EntityState<Item, string>,
-): [changed: Item[], removedIds: string[]] {
-    return [
-        now.ids.filter(id => now.entities[id] !== before.entities[id]).map(id => now.entities[id]),
-        before.ids.filter(id => !now.entities[id]),
-    ];
+type Writer<Item> = (now: EntityState<Item, string>, before: EntityState<Item, string>) => Promise<void>;
+
+/** Writes what differs between two states. What could not be written, as on a full disk, goes along with the next. */
+function writerTo<Item>(save: (changed: Item[], removedIds: string[]) => Promise<void>): Writer<Item> {
+    const owed = new Set<string>();
+    return async (now, before) => {
+        now.ids.forEach(id => now.entities[id] === before.entities[id] || owed.add(id));
+        before.ids.forEach(id => now.entities[id] || owed.add(id));
+        const ids = Array.from(owed);
+        const changed = ids.filter(id => now.entities[id]).map(id => now.entities[id]);
+        const removedIds = ids.filter(id => !now.entities[id]);
+        owed.clear();
+        try {
+            await save(changed, removedIds);
+        } catch (error) {
+            ids.forEach(id => owed.add(id));
+            throw error;
+        }
+    };
 }
 
 /** Writes each change as it happens, since the system gives no warning before it kills the app. */
 export function keepStored({ runtime, storage, services, dispatch, getState, listen }: Wiring): void {
+    const writeGroups = writerTo(storage.tabs.saveGroups.bind(storage.tabs));
+    const writeTabs = writerTo(storage.tabs.save.bind(storage.tabs));
+
+    async function writeChangesSince(before: State): Promise<void> {
+        const now = getState();
+        const active = selectActiveTab(now);
+        await Promise.all([
+            writeGroups(now.tabGroups, before.tabGroups),
+            writeTabs(now.tabs, before.tabs),
+            active && active.id !== before.tabs.activeId && storage.tabs.saveActive(active),
+        ]);
+    }
+
     listen({
         predicate: (action, now, before) =>
             (now.tabs !== before.tabs || now.tabGroups !== before.tabGroups) && !isLoading(action),
-        async effect(_, { getOriginalState }) {
-            const [now, before] = [getState(), getOriginalState()];
-            const active = selectActiveTab(now);
-            await Promise.all([
-                storage.tabs.saveGroups(...difference(now.tabGroups, before.tabGroups)),
-                storage.tabs.save(...difference(now.tabs, before.tabs)),
-                active && active.id !== before.tabs.activeId && storage.tabs.saveActive(active),
-            ]);
-        },
+        effect: (_, { getOriginalState }) => writeChangesSince(getOriginalState()),
     });
 
     const unsaved = new Set<string>();
@@ -48,6 +64,7 @@ export function keepStored({ runtime, storage, services, dispatch, getState, lis
     });
     // A state also holds how far its page is scrolled, of which there is no event.
     services.shell.onForegroundChange(inForeground => {
+        void dispatch(attempt(() => writeChangesSince(getState())));
         if (!inForeground) {
             new Set([...unsaved, ...selectShownIds(getState())]).forEach(saveState);
             dispatch(photographShownTabs());

@@ -1,0 +1,104 @@
+import { draftOf } from '../../src/core/userscripts/script';
+import { importBookmarks } from '../../src/store/library/bookmarkFiles';
+import { addBookmark, deleteBookmark } from '../../src/store/library/bookmarks';
+import { createGroup } from '../../src/store/tabs/groups';
+import { selectGroups, selectTab } from '../../src/store/tabs/selectors';
+import { closeTabs, openTab } from '../../src/store/tabs/thunks';
+import { script } from '../support/userscript';
+import { EXTRA_LIST, settled } from './launchApp';
+
+const SITE = 'https://site.example';
+const FILE = 'http://files.localhost/missing.bin';
+const IMPORTED = Array.from({ length: 600 }, (_, i) => `<DT><A HREF="https://imported.example/${i}">Page ${i}</A>`);
+const EXPORT = `<!DOCTYPE NETSCAPE-Bookmark-file-1><DL>${IMPORTED.join('\n')}</DL>`;
+
+const bookmarksAt = async ({ storage }, host) => (await storage.bookmarks.all()).filter(b => b.url?.includes(host));
+const wasVisited = async ({ storage }, host) => (await storage.history.all()).some(({ url }) => url.includes(host));
+const scriptId = ({ runtime }) => runtime.userscripts.installed.value[0].id;
+
+async function visit(app, id) {
+    const url = `https://${id}.example/`;
+    app.dispatch(openTab({ id, url }));
+    await app.runtime.web.navigator.open({ id, incognito: false }, url);
+    app.tell('attached');
+    await settled();
+    app.tell('committed', { url });
+    await app.runtime.visits.flush();
+}
+
+/** Each kind of write, in an order in which they can be made, and how to tell that it has been. */
+export const WRITES = {
+    'a setting': {
+        make: ({ runtime }) => runtime.settings.change({ theme: 'dark' }),
+        holds: ({ getState }) => getState().settings.theme === 'dark',
+    },
+    'a site’s setting': {
+        make: ({ runtime }) => runtime.sites.change(SITE, false, { adblock: false }),
+        holds: ({ runtime }) => !runtime.sites.of(SITE, false).adblock,
+    },
+    'a tab and its visit': {
+        make: app => visit(app, 'kept'),
+        holds: app => selectTab(app.getState(), 'kept')?.url === 'https://kept.example/' && wasVisited(app, 'kept'),
+    },
+    'a tab group': {
+        make: async ({ dispatch }) => dispatch(createGroup({ name: 'Work', color: 'rose' }, ['kept'])) ?? settled(),
+        holds: ({ getState }) =>
+            selectGroups(getState()).some(({ id }) => id === selectTab(getState(), 'kept').groupId),
+    },
+    'closing a tab and clearing its site’s history': {
+        async make(app) {
+            await visit(app, 'cleared');
+            await app.dispatch(closeTabs(['cleared']));
+            await app.runtime.visits.clear({ site: 'cleared.example' });
+        },
+        holds: async app => !selectTab(app.getState(), 'cleared') && !(await wasVisited(app, 'cleared')),
+    },
+    'a bookmark': {
+        make: ({ dispatch }) => dispatch(addBookmark({ parentId: null, title: 'Site', url: `${SITE}/` })),
+        holds: async app => (await bookmarksAt(app, SITE)).length > 0,
+    },
+    'deleting a bookmark': {
+        async make(app) {
+            await app.dispatch(addBookmark({ parentId: null, title: 'Old', url: 'https://old.example/' }));
+            await Promise.all((await bookmarksAt(app, 'old.')).map(({ id }) => app.dispatch(deleteBookmark(id))));
+        },
+        holds: async app => (await bookmarksAt(app, 'old.')).length === 0,
+    },
+    'an import of bookmarks': {
+        make({ services, dispatch }) {
+            services.documents = { pick: async () => ({ name: 'bookmarks.html', base64: btoa(EXPORT) }) };
+            return dispatch(importBookmarks());
+        },
+        holds: async app => (await bookmarksAt(app, 'imported.')).length === IMPORTED.length,
+    },
+    'a rule of the user’s own': {
+        make: ({ runtime }) => runtime.customRules.append('||own-ads.example^'),
+        holds: app => blocks(app, 'own-ads.example'),
+    },
+    'a filter list': {
+        make: ({ runtime }) => runtime.lists.subscribe(EXTRA_LIST),
+        holds: app => blocks(app, 'extra-ads.example'),
+    },
+    'a userscript': {
+        make: ({ runtime }) => runtime.userscripts.installed.install(draftOf(script('A', [`match ${SITE}/*`]), null)),
+        holds: ({ runtime }) => runtime.userscripts.installed.value.length === 1,
+    },
+    'a userscript’s value': {
+        make: app => app.runtime.userscripts.values.change(scriptId(app), false, [['seen', '7']]),
+        holds: app => app.runtime.userscripts.values.of(scriptId(app), false).entries.get('seen') === '7',
+    },
+    'a download': {
+        make: ({ runtime }) => runtime.downloads.start({ url: FILE, pageUrl: null, incognito: false }),
+        holds: ({ runtime }) => runtime.downloads.all.value.some(({ url }) => url === FILE),
+    },
+};
+
+export function blocks({ runtime }, host) {
+    return runtime.blocker.engine.value.match(`http://${host}/a.js`, `${SITE}/`, 'script')?.blocked === true;
+}
+
+/** Those of the named writes that the app does not show. */
+export async function missingFrom(app, names = Object.keys(WRITES)) {
+    const held = await Promise.all(names.map(name => WRITES[name].holds(app)));
+    return names.filter((_, i) => !held[i]);
+}
