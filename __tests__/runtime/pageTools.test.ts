@@ -10,6 +10,7 @@ async function openTab({ blocking = 'requestHook', opening = null } = {}) {
     const services = {
         webView: { commands, connect() {}, capabilities: async () => ({ blocking, userAgent: 'Chrome/150.1' }) },
         logger: { error: jest.fn() },
+        clock: { sinceBoot: () => 0 },
         scheduler: { after() {} },
         shell: { openInApp: jest.fn(async () => true) },
     };

@@ -22,7 +22,10 @@ export interface WebViewEvents {
     failed: OfTab & { url: string; error: LoadError };
     /** The document has, or is, content that came without https. Android blocks such parts, and never says this. */
     mixedContent: OfTab;
-    /** From a page script, or from a page that poses as one. Only `data` can be forged. Each needs one reply. */
+    /**
+     * From a page script, or from a page that poses as one. Only `data` can be forged. Each needs one reply: an origin
+     * that waits for 4,000, or for those to 32 million characters, has its further messages dropped.
+     */
     message: OfTab & { messageId: string; origin: string; isMainFrame: boolean; world: World; data: string };
     /** A response that the web view cannot show. `size` is -1 when unknown. */
     download: OfTab & { url: string; contentDisposition: string; mimeType: string; size: number };

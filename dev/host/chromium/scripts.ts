@@ -11,6 +11,9 @@ import type { Tab } from './tab';
 const ISOLATED_WORLD = 'winnow';
 /** Chromium holds a registration back while a document is on its way, so like Android's it can come late. */
 const REGISTRATION_WAIT_MS = 30;
+/** As on the phones, in characters that one origin has sent and had no reply to. */
+const BACKLOG_LIMIT = 32_000_000;
+const LEAST_WEIGHT = 8000;
 
 const [PAGE_SHIM, ISOLATED_SHIM] = ['pageWorld.ts', 'isolatedWorld.ts'].map(name => {
     const entryPoints = [join(__dirname, 'shims', name)];
@@ -21,7 +24,8 @@ const [PAGE_SHIM, ISOLATED_SHIM] = ['pageWorld.ts', 'isolatedWorld.ts'].map(name
 export class Scripts {
     private readonly registered = new Map<string, Promise<{ identifier: string } | null>>();
     private readonly contexts = new Map<number, Protocol.Runtime.ExecutionContextDescription>();
-    private readonly unanswered = new Map<string, string>();
+    private readonly unanswered = new Map<string, { contextId: string; origin: string; weight: number }>();
+    private readonly backlogs = new Map<string, number>();
     private lastMessage = 0;
     private textZoom = 100;
 
@@ -70,14 +74,26 @@ export class Scripts {
     }
 
     async reply(messageId: string, data: string): Promise<void> {
-        const uniqueContextId = this.unanswered.get(messageId);
-        this.unanswered.delete(messageId);
-        await (uniqueContextId && this.deliver(uniqueContextId, { kind: 'bridge', data }));
+        const message = this.unanswered.get(messageId);
+        if (message) {
+            this.unanswered.delete(messageId);
+            this.addToBacklog(message.origin, -message.weight);
+            await this.deliver(message.contextId, { kind: 'bridge', data });
+        }
     }
 
     /** The page's own world in the newest frame of an origin. */
     contextOf(origin: string): string | undefined {
         return [...this.contexts.values()].findLast(context => context.origin === origin && !context.name)?.uniqueId;
+    }
+
+    /** False if there is no room. */
+    private addToBacklog(origin: string, weight: number): boolean {
+        const backlog = (this.backlogs.get(origin) ?? 0) + weight;
+        if (backlog <= BACKLOG_LIMIT) {
+            this.backlogs.set(origin, backlog);
+        }
+        return backlog <= BACKLOG_LIMIT;
     }
 
     private register(source: string, world: World): Promise<{ identifier: string } | null> {
@@ -106,8 +122,12 @@ export class Scripts {
         const world = name === ISOLATED_WORLD ? 'isolated' : 'page';
         if (message.kind === 'bridge') {
             const messageId = `${tab.targetId}-${++this.lastMessage}`;
-            this.unanswered.set(messageId, uniqueId);
-            tab.notify('message', { messageId, origin, isMainFrame, world, data: String(message.data) });
+            const data = String(message.data);
+            const weight = Math.max(data.length, LEAST_WEIGHT);
+            if (this.addToBacklog(origin, weight)) {
+                this.unanswered.set(messageId, { contextId: uniqueId, origin, weight });
+                tab.notify('message', { messageId, origin, isMainFrame, world, data });
+            }
         } else if (message.kind === 'title' && world === 'isolated') {
             tab.notify('titleChanged', { title: message.title });
         } else if (message.kind === 'otherScheme' && world === 'isolated') {

@@ -4,6 +4,8 @@ import type { LivePage } from '../pages/livePage';
 import type { Prompts } from '../prompts';
 
 const MESSAGE_LIMIT = 3000;
+/** Higher, since some pages use a prompt's field to hand over text for copying. */
+const TEXT_LIMIT = 30_000;
 
 /** Shows a page's alerts and questions. From the second on they can be silenced, until the tab leaves the site. */
 export function answerDialogs({ port, pages }: Web, prompts: Prompts): void {
@@ -24,7 +26,7 @@ export function answerDialogs({ port, pages }: Web, prompts: Prompts): void {
             origin: originOf(url.replace(/^blob:/, '')),
             type,
             message: message.slice(0, MESSAGE_LIMIT),
-            text,
+            text: text.slice(0, TEXT_LIMIT),
             canSilence: ++record.shown > 1,
         });
         if (answer === 'silence') {

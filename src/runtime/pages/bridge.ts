@@ -4,6 +4,7 @@ import type { World } from '../../services/webView';
 import type { WebViewEvents } from '../../services/webViewClient';
 import type { LivePage, Visit } from './livePage';
 import type { LivePages } from './livePages';
+import { Pacer, type PacerTime } from './pacer';
 import type { WebViewPort } from './port';
 
 /** Who sent a message. All but `channel` is the web view's word, which a page cannot forge. */
@@ -21,15 +22,33 @@ interface Mailbox {
     sender: Sender;
     queue: BridgePush[];
     deliver: ((pushes: BridgePush[] | null) => void) | null;
+    /** How many documents its tab has committed since it last listened. */
+    age: number;
 }
 
+/** The messages of one visit that wait for their turn. */
+interface Inbox {
+    pacer: Pacer;
+    weight: number;
+}
+
+type Message = WebViewEvents['message'];
+
+/** The reply to a message that was not read. */
+const UNREAD = '{}';
 const MESSAGE_LIMIT = 16_000_000;
+const MESSAGE_PACE_MS = 1;
+/** In characters. A short message weighs more than its length, so that their number is limited too. */
+const INBOX_LIMIT = 2 * MESSAGE_LIMIT;
+const LEAST_WEIGHT = 4000;
+/** A document can listen before the news of its own commit, so one commit does not prove that it has gone. */
+const MAILBOX_AGE_LIMIT = 2;
 const MAILBOXES_PER_TAB = 256;
 const QUEUE_LIMIT = 1000;
 
 const Call = v.pipe(
     v.string(),
-    v.maxLength(MESSAGE_LIMIT),
+
     v.parseJson(),
     v.object({
         channel: v.pipe(v.string(), v.maxLength(64)),
@@ -48,12 +67,16 @@ export function addressOf({ origin, isMainFrame, world, channel }: Sender): stri
 export class PageBridge {
     private readonly handlers = new Map<string, (payload: unknown, sender: Sender) => unknown>();
     private readonly mailboxes = new WeakMap<LivePage, Map<string, Mailbox>>();
+    private readonly inboxes = new WeakMap<LivePage, Map<Visit, Inbox>>();
 
     constructor(
-        private readonly port: WebViewPort,
+        port: WebViewPort,
         private readonly pages: LivePages,
+        private readonly time: PacerTime,
     ) {
-        port.on('message', async message => port.commands.reply(message.messageId, await this.replyTo(message)));
+        port.on('message', async message => port.commands.reply(message.messageId, await this.receive(message)));
+        pages.events.on('committed', page => this.clearUpAfterDocuments(page));
+        pages.events.on('released', page => this.clearUpAfterDocuments(page));
         this.handle('listen', v.null(), (_, sender) => this.listen(sender));
         this.handle('leave', v.null(), (_, sender) => this.close(sender));
     }
@@ -77,14 +100,59 @@ export class PageBridge {
         }
     }
 
-    private async replyTo({ tabId, origin, isMainFrame, world, data }: WebViewEvents['message']): Promise<string> {
-        const page = this.pages.get(tabId);
+    private receive(message: Message): string | Promise<string> {
+        const page = this.pages.get(message.tabId);
+        if (!page || message.data.length > MESSAGE_LIMIT) {
+            return UNREAD;
+        }
+        const visit = page.visitFrom(message.origin);
+        const inbox = this.inboxOf(page, visit);
+        const weight = Math.max(message.data.length, LEAST_WEIGHT);
+        if (inbox.weight + weight > INBOX_LIMIT) {
+            return UNREAD;
+        }
+        inbox.weight += weight;
+        return new Promise(resolve =>
+            inbox.pacer.add(message.messageId, () => {
+                inbox.weight -= weight;
+                resolve(this.isOver(page, visit) ? UNREAD : this.replyTo(message, page, visit));
+            }),
+        );
+    }
+
+    private inboxOf(page: LivePage, visit: Visit): Inbox {
+        const ofPage = this.inboxes.get(page) ?? new Map<Visit, Inbox>();
+        const inbox = ofPage.get(visit) ?? { pacer: new Pacer(this.time, MESSAGE_PACE_MS), weight: 0 };
+        this.inboxes.set(page, ofPage.set(visit, inbox));
+        return inbox;
+    }
+
+    private isOver(page: LivePage, visit: Visit): boolean {
+        return this.pages.get(page.tabId) !== page || (visit !== page.current && visit !== page.pending);
+    }
+
+    /** A document's word that it leaves is often lost with it, and its mailbox would keep all of its visit in memory. */
+    private clearUpAfterDocuments(page: LivePage): void {
+        this.mailboxes.get(page)?.forEach(mailbox => ++mailbox.age > MAILBOX_AGE_LIMIT && this.close(mailbox.sender));
+        this.inboxes.get(page)?.forEach(({ pacer }, visit, ofPage) => {
+            if (this.isOver(page, visit)) {
+                ofPage.delete(visit);
+                pacer.runAll();
+            }
+        });
+    }
+
+    private async replyTo(
+        { origin, isMainFrame, world, data }: Message,
+        page: LivePage,
+        visit: Visit,
+    ): Promise<string> {
         const call = v.safeParse(Call, data);
-        if (!page || !call.success) {
-            return '{}';
+        if (!call.success) {
+            return UNREAD;
         }
         const { channel, id, method, payload }: BridgeCall = call.output;
-        const sender = { page, visit: page.visitFrom(origin), origin, isMainFrame, world, channel };
+        const sender = { page, visit, origin, isMainFrame, world, channel };
         const handler = this.handlers.get(method);
         let reply: BridgeReply = { channel, id, failed: true };
         try {
@@ -97,7 +165,8 @@ export class PageBridge {
 
     private listen(sender: Sender): Promise<BridgePush[] | null> {
         const ofPage = this.mailboxes.get(sender.page) ?? new Map<string, Mailbox>();
-        const mailbox = ofPage.get(addressOf(sender)) ?? { sender, queue: [], deliver: null };
+        const mailbox = ofPage.get(addressOf(sender)) ?? { sender, queue: [], deliver: null, age: 0 };
+        mailbox.age = 0;
         this.mailboxes.set(sender.page, ofPage.set(addressOf(sender), mailbox));
         if (ofPage.size > MAILBOXES_PER_TAB) {
             const senders = Array.from(ofPage.values(), box => box.sender);

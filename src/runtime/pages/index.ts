@@ -20,16 +20,17 @@ export interface Web {
 }
 
 export function createWeb(services: Services, sites: Sites, prompts: Prompts): Web {
-    const port = new WebViewPort(services.webView, services.logger);
+    const port = new WebViewPort(services);
     const pages = new LivePages(port);
     const setup = new PageSetup(port, pages, sites);
-    const bridge = new PageBridge(port, pages);
+    const bridge = new PageBridge(port, pages, services);
     const navigator = new Navigator({ port, pages, setup, bridge, scheduler: services.scheduler });
     const popups = new Popups(port, pages, navigator, sites, services.scheduler);
 
     answerPermissions({ port, pages, bridge, setup, sites, prompts, system: services.permissions });
     pages.events.on('committed', page => prompts.withdraw(page.tabId));
     pages.events.on('released', page => prompts.withdraw(page.tabId));
+    pages.events.on('released', page => port.endDocument(page.tabId));
     pages.events.on('incognitoEnded', () => sites.forgetIncognito());
     port.on('requestTimedOut', () => services.logger.error('A request was blocked for want of an answer'));
 

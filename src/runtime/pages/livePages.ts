@@ -21,6 +21,9 @@ interface Events {
     incognitoEnded: () => void;
 }
 
+/** A page can give itself an address of megabytes, which the app would have to parse, draw and store. */
+const PUSHED_URL_LIMIT = 65_536;
+
 /** Knows which tabs have a web view, and what each of those shows. */
 export class LivePages {
     readonly slots = new Watched<ViewSlot[]>([]);
@@ -35,7 +38,7 @@ export class LivePages {
         port.on('committed', ({ tabId, url }) => this.commit(tabId, url));
         port.on('historyChanged', ({ tabId, url }) => {
             const page = this.pages.get(tabId);
-            if (page && page.current.origin === originOf(url)) {
+            if (page && url.length <= PUSHED_URL_LIMIT && page.current.origin === originOf(url)) {
                 page.current.url = url;
             }
         });

@@ -1,9 +1,10 @@
 import { createNanoEvents } from 'nanoevents';
 import { isWebUrl } from '../../core/address/url';
-import type { Logger } from '../../services/logger';
+import type { Services } from '../../services';
 import type { Unsubscribe } from '../../services/subscription';
-import type { WebView, WebViewCapabilities, WebViewCommands } from '../../services/webView';
+import type { WebViewCapabilities, WebViewCommands } from '../../services/webView';
 import type { Answer, Question, QuestionKind, WebViewClient, WebViewEvents } from '../../services/webViewClient';
+import { Pacer } from './pacer';
 
 type Answerer<Kind extends QuestionKind> = (question: Question<Kind>) => Answer<Kind> | Promise<Answer<Kind>>;
 
@@ -18,23 +19,25 @@ const SAFE_ANSWERS: { [Kind in QuestionKind]: (question: Question<Kind>) => Answ
     certificate: () => ({ allow: false }),
 };
 
+/** Each new title or address is drawn and stored, so a page that floods them has only its latest heard, this often. */
+const CHANGE_PACE_MS = 200;
+
 /** The app's one line to the web view: any number of listeners for an event, and one answerer for a question. */
 export class WebViewPort implements WebViewClient {
     readonly commands: WebViewCommands;
     private readonly events = createNanoEvents();
     private readonly answerers: { [Kind in QuestionKind]?: Answerer<Kind> } = {};
+    private readonly pacers = new Map<string, Pacer>();
     private known: WebViewCapabilities | null = null;
 
-    constructor(
-        private readonly webView: WebView,
-        private readonly logger: Logger,
-    ) {
-        this.commands = webView.commands;
+    constructor(private readonly services: Pick<Services, 'clock' | 'logger' | 'scheduler' | 'webView'>) {
+        this.commands = services.webView.commands;
+        this.on('committed', ({ tabId }) => this.endDocument(tabId));
     }
 
     async open(): Promise<void> {
-        this.webView.connect(this);
-        this.known = await this.webView.capabilities();
+        this.services.webView.connect(this);
+        this.known = await this.services.webView.capabilities();
     }
 
     get capabilities(): WebViewCapabilities {
@@ -49,7 +52,7 @@ export class WebViewPort implements WebViewClient {
             try {
                 await listener(event);
             } catch (error) {
-                this.logger.error(`A listener for "${kind}" failed`, error);
+                this.services.logger.error(`A listener for "${kind}" failed`, error);
             }
         });
     }
@@ -59,12 +62,25 @@ export class WebViewPort implements WebViewClient {
     }
 
     notify<Kind extends keyof WebViewEvents>(kind: Kind, event: WebViewEvents[Kind]): void {
-        this.events.emit(kind, event);
+        const { tabId } = event;
+        if (tabId !== null && (kind === 'titleChanged' || kind === 'historyChanged')) {
+            const pacer = this.pacers.get(tabId) ?? new Pacer(this.services, CHANGE_PACE_MS);
+            this.pacers.set(tabId, pacer);
+            pacer.add(kind, () => this.events.emit(kind, event));
+        } else {
+            this.events.emit(kind, event);
+        }
+    }
+
+    /** Tells what was held back of a tab's document, so that it is not taken for news of the next. */
+    endDocument(tabId: string): void {
+        this.pacers.get(tabId)?.runAll();
+        this.pacers.delete(tabId);
     }
 
     ask<Kind extends QuestionKind>(kind: Kind, question: Question<Kind>, give: (answer: Answer<Kind>) => void): void {
         const giveSafe = (error: unknown): void => {
-            this.logger.error(`The answer to "${kind}" failed`, error);
+            this.services.logger.error(`The answer to "${kind}" failed`, error);
             give(SAFE_ANSWERS[kind](question));
         };
         try {
