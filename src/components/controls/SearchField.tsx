@@ -1,35 +1,42 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { IconName } from '../../constants/icons';
+import { useTheme } from '../../context/ThemeContext';
 import { RADIUS, SPACE } from '../../theme/tokens';
 import { Icon } from '../display/Icon';
 import { Card } from '../layout/Card';
 import { IconButton } from './IconButton';
-import { Input } from './Input';
+import { Input, type InputProps } from './Input';
 
-interface SearchFieldProps {
-    label: string;
+interface SearchFieldProps extends Omit<InputProps, 'onChange' | 'onChangeText' | 'onFocus' | 'onBlur' | 'style'> {
     value: string;
+    icon?: IconName;
+    /** For a field whose cross does more than empty it. */
+    clear?: { label: string; onPress(): unknown };
     onChange(text: string): void;
 }
 
 /** Narrows the list below it. */
-export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
+export function SearchField({ icon = 'search', clear, onChange, ...input }: SearchFieldProps): ReactElement {
     const { t } = useTranslation();
+    const theme = useTheme();
+    const [isFocused, setFocused] = useState(false);
     return (
-        <Card style={styles.field}>
-            <Icon name="search" size={18} tone="muted" />
+        <Card style={[styles.field, isFocused && { borderColor: theme.accent }]}>
+            <Icon name={icon} size={18} tone="muted" />
             <Input
-                label={label}
-                placeholder={label}
-                value={value}
-                onChangeText={onChange}
+                placeholder={input.label}
                 autoCapitalize="none"
                 autoCorrect={false}
                 enterKeyHint="search"
+                {...input}
+                onChangeText={onChange}
+                onFocus={() => setFocused(true)}
+                onBlur={() => setFocused(false)}
                 style={styles.input}
             />
-            {value !== '' && (
+            {input.value !== '' && (
                 <IconButton
                     kind="plain"
                     icon="close"
@@ -37,6 +44,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
                     size={18}
                     label={t('common.clearSearch')}
                     onPress={() => onChange('')}
+                    {...clear}
                 />
             )}
         </Card>

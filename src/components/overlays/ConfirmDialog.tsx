@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Dialog } from './Dialog';
 
 interface ConfirmDialogProps {
@@ -12,8 +11,6 @@ interface ConfirmDialogProps {
 
 /** Asks before something that cannot be undone. */
 export function ConfirmDialog({ confirmLabel, onConfirm, onClose, ...texts }: ConfirmDialogProps): ReactElement {
-    const { t } = useTranslation();
-
     async function confirm(): Promise<void> {
         await onConfirm();
         onClose();
@@ -23,10 +20,8 @@ export function ConfirmDialog({ confirmLabel, onConfirm, onClose, ...texts }: Co
         <Dialog
             {...texts}
             onClose={onClose}
-            actions={[
-                { label: t('common.cancel'), kind: 'outlined', onPress: onClose },
-                { label: confirmLabel, kind: 'destructive', onPress: confirm },
-            ]}
+            cancellable
+            actions={[{ label: confirmLabel, kind: 'destructive', onPress: confirm }]}
         />
     );
 }

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { SPACE } from '../../theme/tokens';
@@ -13,13 +14,20 @@ interface DialogProps {
     message?: string;
     /** Two stand side by side; more are stacked. */
     actions: ButtonProps[];
+    /** Adds Cancel, which closes the dialog, in the same place as everywhere else. */
+    cancellable?: boolean;
     onClose(): void;
     children?: ReactNode;
 }
 
 /** A question in the middle of the screen. A stray tap beside it does nothing, so typed text is never lost to one. */
-export function Dialog({ title, message, actions, onClose, children }: DialogProps): ReactElement {
-    const isRow = actions.length <= 2;
+export function Dialog({ title, message, actions, cancellable, onClose, children }: DialogProps): ReactElement {
+    const { t } = useTranslation();
+    const cancel: ButtonProps[] = cancellable
+        ? [{ label: t('common.cancel'), kind: 'outlined', onPress: onClose }]
+        : [];
+    const isRow = cancel.length + actions.length <= 2;
+    const buttons = isRow ? [...cancel, ...actions] : [...actions, ...cancel];
     return (
         <Overlay label={title} onClose={onClose}>
             <Scrim />
@@ -32,7 +40,7 @@ export function Dialog({ title, message, actions, onClose, children }: DialogPro
                         {message ? <Text tone="muted">{message}</Text> : null}
                         {children}
                         <View style={[styles.actions, isRow && styles.row]}>
-                            {actions.map(action => (
+                            {buttons.map(action => (
                                 <Button key={action.label} {...action} style={isRow && styles.share} />
                             ))}
                         </View>

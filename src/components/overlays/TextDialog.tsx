@@ -43,10 +43,8 @@ export function TextDialog({
         <Dialog
             title={title}
             onClose={onClose}
-            actions={[
-                { label: t('common.cancel'), kind: 'outlined', onPress: onClose },
-                { label: confirmLabel ?? t('common.save'), onPress: submit, disabled: isBusy },
-            ]}>
+            cancellable
+            actions={[{ label: confirmLabel ?? t('common.save'), onPress: submit, disabled: isBusy }]}>
             <Field {...field} autoFocus value={text} error={error} onChangeText={setText} onSubmitEditing={submit} />
         </Dialog>
     );

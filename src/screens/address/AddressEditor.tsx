@@ -2,7 +2,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, StyleSheet, type TextInput, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Icon, IconButton, Input, Overlay } from '../../components';
+import { IconButton, Overlay, SearchField } from '../../components';
 import { useTheme } from '../../context/ThemeContext';
 import { keptUrl } from '../../core/library/page';
 import { useAppSelector, useAttempt } from '../../hooks/useStore';
@@ -10,7 +10,7 @@ import { selectShownUrl } from '../../store/pages/selectors';
 import { submitAddress } from '../../store/pages/thunks';
 import { selectActiveTab } from '../../store/tabs/selectors';
 import type { Thunk } from '../../store/types';
-import { CONTENT_WIDTH, RADIUS, SPACE } from '../../theme/tokens';
+import { CONTENT_WIDTH, SPACE } from '../../theme/tokens';
 import { Suggestions } from './Suggestions';
 
 interface AddressEditorProps {
@@ -47,12 +47,11 @@ function Editor({ onClose }: AddressEditorProps): ReactElement {
         <SafeAreaView style={[styles.fill, { backgroundColor: theme.page }]}>
             <View style={[styles.column, styles.bar]}>
                 <IconButton kind="plain" icon="back" label={t('common.cancel')} onPress={leave} />
-                <View style={[styles.pill, { backgroundColor: theme.card, borderColor: theme.accent }]}>
-                    <Icon name={isIncognito ? 'incognito' : 'search'} size={18} tone="muted" />
-                    <Input
+                <View style={styles.fill}>
+                    <SearchField
                         ref={input}
                         label={t('browser.address')}
-                        placeholder={t('browser.address')}
+                        icon={isIncognito ? 'incognito' : 'search'}
                         content="address"
                         keyboardType={Platform.select({ ios: 'web-search', default: 'url' })}
                         enterKeyHint="go"
@@ -60,20 +59,10 @@ function Editor({ onClose }: AddressEditorProps): ReactElement {
                         autoFocus
                         selectTextOnFocus={text !== '' && text === initial}
                         value={text}
-                        onChangeText={setText}
+                        clear={{ label: t('address.clear'), onPress: () => fill('') }}
+                        onChange={setText}
                         onSubmitEditing={() => go(submitAddress(text))}
-                        style={styles.fill}
                     />
-                    {text !== '' && (
-                        <IconButton
-                            kind="plain"
-                            icon="close"
-                            tone="muted"
-                            size={18}
-                            label={t('address.clear')}
-                            onPress={() => fill('')}
-                        />
-                    )}
                 </View>
             </View>
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.column, styles.list]}>
@@ -97,14 +86,5 @@ const styles = StyleSheet.create({
     fill: { flex: 1 },
     column: { alignSelf: 'center', width: '100%', maxWidth: CONTENT_WIDTH },
     bar: { flexDirection: 'row', alignItems: 'center', paddingVertical: 6, paddingStart: 2, paddingEnd: SPACE.small },
-    pill: {
-        flex: 1,
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: SPACE.small,
-        paddingStart: 12,
-        borderWidth: 1,
-        borderRadius: RADIUS.control,
-    },
     list: { gap: SPACE.small, padding: SPACE.small, paddingTop: SPACE.tight },
 });

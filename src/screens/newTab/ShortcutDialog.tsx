@@ -39,10 +39,8 @@ export function ShortcutDialog({ shortcut, onClose }: ShortcutDialogProps): Reac
         <Dialog
             title={t(shortcut ? 'customise.shortcut.edit' : 'customise.shortcut.add')}
             onClose={onClose}
-            actions={[
-                { label: t('common.cancel'), kind: 'outlined', onPress: onClose },
-                { label: t('common.save'), onPress: save },
-            ]}>
+            cancellable
+            actions={[{ label: t('common.save'), onPress: save }]}>
             <Field
                 label={t('customise.shortcut.address')}
                 content="address"

@@ -22,10 +22,8 @@ export function OpenAppPrompt({ details: { origin, link }, onAnswer }: PromptPro
                 origin ? t('pageTools.app.hint', { site: displayOrigin(origin) }) : t('pageTools.app.hintWithoutSite')
             }
             onClose={() => onAnswer(null)}
-            actions={[
-                { label: t('common.cancel'), kind: 'outlined', onPress: () => onAnswer(null) },
-                { label: t('common.open'), onPress: () => onAnswer('open') },
-            ]}>
+            cancellable
+            actions={[{ label: t('common.open'), onPress: () => onAnswer('open') }]}>
             <Card>
                 <Row
                     icon="external"

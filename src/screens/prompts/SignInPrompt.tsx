@@ -18,10 +18,8 @@ export function SignInPrompt({ details, onAnswer }: PromptProps<'signIn'>): Reac
             title={t('pageTools.signIn.title', { site: readableHost(host) })}
             message={realm && t('pageTools.signIn.realm', { realm })}
             onClose={() => onAnswer(null)}
-            actions={[
-                { label: t('common.cancel'), kind: 'outlined', onPress: () => onAnswer(null) },
-                { label: t('pageTools.signIn.submit'), onPress: submit },
-            ]}>
+            cancellable
+            actions={[{ label: t('pageTools.signIn.submit'), onPress: submit }]}>
             {!isEncrypted && (
                 <Text size="small" tone="warning">
                     {t('pageTools.signIn.unencrypted')}

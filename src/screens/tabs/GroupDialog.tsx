@@ -35,10 +35,8 @@ export function GroupDialog({ group, onSave, onClose }: GroupDialogProps): React
         <Dialog
             title={t(group ? 'tabs.group.edit' : 'tabs.group.add')}
             onClose={onClose}
-            actions={[
-                { label: t('common.cancel'), kind: 'outlined', onPress: onClose },
-                { label: t('common.save'), onPress: save },
-            ]}>
+            cancellable
+            actions={[{ label: t('common.save'), onPress: save }]}>
             <Field
                 label={t('tabs.group.name')}
                 autoFocus

@@ -29,10 +29,8 @@ export function SubscribePrompt({ details: { sourceUrl }, onAnswer }: PromptProp
             title={t('blocker.subscribeQuestion', { site: displayOrigin(sourceUrl) })}
             message={t('blocker.subscribeHint')}
             onClose={close}
-            actions={[
-                { label: t('common.cancel'), kind: 'outlined', onPress: close },
-                { label: t('blocker.addList'), onPress: add },
-            ]}>
+            cancellable
+            actions={[{ label: t('blocker.addList'), onPress: add }]}>
             <Text size="small" face="code" numberOfLines={4}>
                 {displayUrl(sourceUrl)}
             </Text>

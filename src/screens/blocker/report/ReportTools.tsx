@@ -30,10 +30,8 @@ export function ReportTools({ isBlocking, onOpenBlocker }: ReportToolsProps): Re
                     title={t('blocker.repair.intro')}
                     message={t('blocker.repair.introHint')}
                     onClose={close}
-                    actions={[
-                        { label: t('common.cancel'), kind: 'outlined', onPress: close },
-                        { label: t('blocker.repair.start'), onPress: () => attempt(startTroubleshooting()) },
-                    ]}
+                    cancellable
+                    actions={[{ label: t('blocker.repair.start'), onPress: () => attempt(startTroubleshooting()) }]}
                 />
             )}
         </>
