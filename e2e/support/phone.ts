@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import type { Host } from '../../dev/host/startHost';
+import { photograph } from './photograph';
 import { WebPage } from './webPage';
 
 /** The app on one simulated phone, worked as a person would. */
@@ -111,12 +112,10 @@ export class Phone {
         await this.tap('Back', 'Back');
     }
 
-    /** Saves a picture of the screen in light and in dark, if WINNOW_SHOTS names a folder for them. */
+    /** Under `npm run screenshots`, saves pictures of the screen and checks that everyone can use it. */
     async photograph(name: string) {
-        for (const colorScheme of process.env.WINNOW_SHOTS ? (['dark', 'light'] as const) : []) {
-            await this.window.emulateMedia({ colorScheme });
-            await this.window.waitForTimeout(500);
-            await this.screen.screenshot({ path: `${process.env.WINNOW_SHOTS}/${name}-${colorScheme}.png` });
+        if (process.env.WINNOW_SHOTS) {
+            await photograph(this.screen, `${process.env.WINNOW_SHOTS}/${name}`);
         }
     }
 }
