@@ -25,6 +25,8 @@ export { ConfirmDialog } from './overlays/ConfirmDialog';
 export { Dialog } from './overlays/Dialog';
 export { Overlay, OverlayHost } from './overlays/Overlay';
 export { Sheet } from './overlays/Sheet';
+export { SheetHeading } from './overlays/SheetHeading';
+export { SheetWatch } from './overlays/SheetWatch';
 export { TextDialog } from './overlays/TextDialog';
 export { Toast } from './overlays/Toast';
 export { UnsavedGuard } from './overlays/UnsavedGuard';

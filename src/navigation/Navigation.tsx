@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer, StackActions, useNavigationContainerRef } from '@react-navigation/native';
 import { addListener, type UnsubscribeListener } from '@reduxjs/toolkit';
 import { type ReactElement, useEffect, useMemo } from 'react';
-import { OverlayHost } from '../components';
+import { OverlayHost, SheetWatch } from '../components';
 import { useTheme } from '../context/ThemeContext';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import { Notices } from '../screens/shell/Notices';
@@ -31,12 +31,14 @@ export function Navigation(): ReactElement {
 
     return (
         <NavigationContainer ref={navigation} theme={theme} documentTitle={{ enabled: false }}>
-            <OverlayHost>
-                <Screens />
-                <ScriptReview />
-            </OverlayHost>
-            {/* A notice waits for the lock to open, so it is neither read out nor missed. */}
-            {isOpen && <Notices />}
+            <SheetWatch>
+                <OverlayHost>
+                    <Screens />
+                    <ScriptReview />
+                </OverlayHost>
+                {/* A notice waits for the lock to open, so it is neither read out nor missed. */}
+                {isOpen && <Notices />}
+            </SheetWatch>
         </NavigationContainer>
     );
 }

@@ -95,8 +95,8 @@ const styles = StyleSheet.create({
     grow: { flexGrow: 1 },
     lines: { paddingTop: SPACE.small, paddingBottom: 3 * LINE_HEIGHT },
     line: { flexDirection: 'row', paddingRight: SPACE.small },
-    number: { paddingRight: SPACE.small, textAlign: 'right', lineHeight: LINE_HEIGHT },
-    copy: { flex: 1, lineHeight: LINE_HEIGHT, opacity: 0 },
+    number: { flexShrink: 0, paddingRight: SPACE.small, textAlign: 'right', lineHeight: LINE_HEIGHT },
+    copy: { flex: 1, minWidth: 0, lineHeight: LINE_HEIGHT, opacity: 0 },
     input: {
         position: 'absolute',
         top: SPACE.small,

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import type { IconName } from '../../constants/icons';
-import { Text } from '../display/Text';
 import { Row } from '../layout/Row';
 import { Rows } from '../layout/Rows';
 import { Sheet } from './Sheet';
+import { SheetHeading } from './SheetHeading';
 
 export interface Choice {
     title: string;
@@ -25,14 +25,7 @@ interface ChoiceSheetProps {
 export function ChoiceSheet({ title, detail, choices, onClose }: ChoiceSheetProps): ReactElement {
     return (
         <Sheet label={title} onClose={onClose}>
-            <Text role="heading" size="heading" weight="bold" numberOfLines={2}>
-                {title}
-            </Text>
-            {detail ? (
-                <Text size="small" tone="muted" numberOfLines={3}>
-                    {detail}
-                </Text>
-            ) : null}
+            <SheetHeading title={title} detail={detail} />
             <Rows>
                 {choices.map(({ destructive, onPress, ...row }, i) => (
                     <Row

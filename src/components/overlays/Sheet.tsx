@@ -1,11 +1,12 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { CONTENT_WIDTH, DURATION, PAGE_MARGIN, RADIUS, SPACE, TOUCH_SIZE } from '../../theme/tokens';
 import { Overlay } from './Overlay';
 import { Scrim } from './Scrim';
+import { useCountAsSheet } from './SheetWatch';
 
 interface SheetProps {
     label: string;
@@ -27,9 +28,14 @@ export function Sheet({ label, onClose, height, children }: SheetProps): ReactEl
     const insets = useSafeAreaInsets();
     const sheet = useRef<BottomSheet>(null);
     const content = [styles.content, { paddingBottom: insets.bottom + PAGE_MARGIN }];
+    const [room, setRoom] = useState<number>();
+    const topInset = insets.top + TOUCH_SIZE;
+    useCountAsSheet();
     return (
         <Overlay label={label} onClose={onClose}>
-            <Scrim onPress={() => sheet.current?.close()} />
+            <View style={StyleSheet.absoluteFill} onLayout={event => setRoom(event.nativeEvent.layout.height)}>
+                <Scrim onPress={() => sheet.current?.close()} />
+            </View>
             <BottomSheet
                 ref={sheet}
                 // Otherwise a screen reader takes the whole sheet for one slider.
@@ -39,11 +45,13 @@ export function Sheet({ label, onClose, height, children }: SheetProps): ReactEl
                 enablePanDownToClose
                 enableDynamicSizing={!height}
                 snapPoints={height && [height]}
-                topInset={insets.top + TOUCH_SIZE}
+                topInset={topInset}
+                // When the phone turns or the keyboard opens, the library will not move a sheet to the very top.
+                maxDynamicContentSize={room && room - topInset - 1}
                 animationConfigs={MOTION}
                 backgroundComponent={null}
                 handleComponent={Handle}
-                style={[styles.sheet, { backgroundColor: theme.page }]}
+                style={[styles.sheet, { backgroundColor: theme.page, outlineColor: theme.border }]}
                 onClose={onClose}>
                 {height ? (
                     <View style={[content, styles.fill]}>{children}</View>
@@ -60,7 +68,13 @@ export function Sheet({ label, onClose, height, children }: SheetProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-    sheet: { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+    // In the dark, only the outline tells the sheet from what it covers.
+    sheet: {
+        borderTopLeftRadius: RADIUS.sheet,
+        borderTopRightRadius: RADIUS.sheet,
+        outlineStyle: 'solid',
+        outlineWidth: 1,
+    },
     handle: { alignSelf: 'center', width: 36, height: 4, marginTop: 8, marginBottom: 14, borderRadius: 2 },
     content: {
         alignSelf: 'center',

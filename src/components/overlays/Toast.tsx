@@ -7,6 +7,7 @@ import { CONTENT_WIDTH, DURATION, PAGE_MARGIN, SPACE } from '../../theme/tokens'
 import { Button } from '../controls/Button';
 import { Text } from '../display/Text';
 import { Card } from '../layout/Card';
+import { useIsSheetOpen } from './SheetWatch';
 
 interface ToastProps {
     text: string;
@@ -15,9 +16,10 @@ interface ToastProps {
 
 const CLEAR_OF_TOOLBAR = 68;
 
-/** A passing message at the foot of the screen. */
+/** A passing message at the foot of the screen, or at its head while it would cover a sheet's controls. */
 export function Toast({ text, action }: ToastProps): ReactElement {
-    const bottom = useSafeAreaInsets().bottom + CLEAR_OF_TOOLBAR;
+    const { top, bottom } = useSafeAreaInsets();
+    const edge = useIsSheetOpen() ? { top: top + SPACE.tight } : { bottom: bottom + CLEAR_OF_TOOLBAR };
     useEffect(() => {
         // VoiceOver has no live regions.
         if (Platform.OS === 'ios') {
@@ -25,7 +27,7 @@ export function Toast({ text, action }: ToastProps): ReactElement {
         }
     }, [text]);
     return (
-        <Animated.View entering={FadeIn.duration(DURATION.change)} style={[styles.place, { bottom }]}>
+        <Animated.View entering={FadeIn.duration(DURATION.change)} style={[styles.place, edge]}>
             <Card role="alert" aria-live="polite" style={[styles.toast, { backgroundColor: useTheme().raised }]}>
                 <Text style={styles.text}>{text}</Text>
                 {action && <Button kind="plain" {...action} />}

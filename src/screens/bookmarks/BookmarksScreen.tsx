@@ -92,7 +92,7 @@ export function BookmarksScreen({ route, navigation }: NativeStackScreenProps<Ro
         <EmptyCard icon="folder" title={t('bookmarks.emptyFolder')} hint={t('bookmarks.emptyFolderHint')} />
     ) : (
         <EmptyCard icon="bookmark" title={t('bookmarks.empty')} hint={t('bookmarks.emptyHint')}>
-            <Button kind="outlined" label={t('bookmarks.import')} disabled={isImporting} onPress={importFile} />
+            <Button label={t('bookmarks.import')} disabled={isImporting} onPress={importFile} />
         </EmptyCard>
     );
     const subtitle = t(folderId ? 'bookmarks.folderSubtitle' : 'bookmarks.subtitle');

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog, Row, Rows, Sheet, Text, TextDialog } from '../../components';
+import { ConfirmDialog, Row, Rows, Sheet, SheetHeading, TextDialog } from '../../components';
 import type { IconName } from '../../constants/icons';
 import { displayUrl } from '../../core/address/display';
 import { typedAddress } from '../../core/address/input';
@@ -91,9 +91,7 @@ export function DownloadSheet({ download, onClose }: DownloadSheetProps): ReactE
     }
     return (
         <Sheet label={name} onClose={onClose}>
-            <Text role="heading" size="heading" weight="bold">
-                {name}
-            </Text>
+            <SheetHeading title={name} />
             <DownloadFacts download={download} onCopy={copy} />
             <Rows>
                 {main && renderAction(main.icon, main.title, () => closeAndRun(main.run))}

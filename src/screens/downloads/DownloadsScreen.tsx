@@ -78,7 +78,7 @@ export function DownloadsScreen(): ReactElement {
                 renderRow={download => <DownloadRow download={download} onDetails={showDetails} />}
                 ListEmptyComponent={
                     <EmptyCard icon="download" title={t('downloads.empty')} hint={t('downloads.emptyHint')}>
-                        <Button kind="outlined" icon="link" label={t('downloads.pasteAddress')} onPress={add} />
+                        <Button icon="link" label={t('downloads.pasteAddress')} onPress={add} />
                     </EmptyCard>
                 }
                 ListFooterComponent={

@@ -3,7 +3,7 @@ import prettyBytes from 'pretty-bytes';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, ConfirmDialog, Field, Row, Rows, Sheet, Text, Tile } from '../../components';
+import { Button, ConfirmDialog, Field, Row, Rows, Sheet, SheetHeading, Text } from '../../components';
 import { displayOrigin } from '../../core/address/display';
 import { isMadeByPage } from '../../core/downloads/download';
 import { cleanFileName, fileNameFrom } from '../../core/downloads/fileName';
@@ -71,20 +71,16 @@ export function SetupSheet({ offer }: SetupSheetProps): ReactElement {
             />
         );
     }
+    const size = totalBytes === null ? t('downloads.unknownSize') : prettyBytes(totalBytes);
     return (
         <Sheet label={t('downloads.setup')} onClose={typedName ? () => setInstead('discard') : decline}>
-            <View style={styles.line}>
-                <Tile icon={kindIcon(name)} tone="accent" size={44} />
-                <View style={styles.titles}>
-                    <Text role="heading" size="heading" weight="bold">
-                        {count > 1 ? t('downloads.setupOfMany', { count }) : t('downloads.setup')}
-                    </Text>
-                    <Text size="small" tone="muted">
-                        {totalBytes === null ? t('downloads.unknownSize') : prettyBytes(totalBytes)} ·{' '}
-                        {displayOrigin(clues.url)}
-                    </Text>
-                </View>
-            </View>
+            <SheetHeading
+                icon={kindIcon(name)}
+                title={count > 1 ? t('downloads.setupOfMany', { count }) : t('downloads.setup')}
+                detail={`${size} · ${displayOrigin(clues.url)}`}
+                // Enough for the longest host, as its end says whose file this is.
+                lines={8}
+            />
             <Field
                 label={t('downloads.fileName')}
                 autoCapitalize="none"
@@ -116,7 +112,7 @@ export function SetupSheet({ offer }: SetupSheetProps): ReactElement {
                     {t('downloads.incognitoHint')}
                 </Text>
             )}
-            <View style={[styles.line, styles.buttons]}>
+            <View style={styles.buttons}>
                 <Button
                     kind="outlined"
                     label={t(count > 1 ? 'downloads.cancelAll' : 'common.cancel')}
@@ -143,8 +139,6 @@ export function SetupSheet({ offer }: SetupSheetProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.small },
-    titles: { flex: 1 },
-    buttons: { flexWrap: 'wrap', marginTop: SPACE.tight },
+    buttons: { flexDirection: 'row', gap: SPACE.small, flexWrap: 'wrap', marginTop: SPACE.tight },
     button: { flexGrow: 1 },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row, Rows, Sheet, Text } from '../../../components';
+import { Row, Rows, Sheet, SheetHeading, Text } from '../../../components';
 import type { SkippedRule } from '../../../core/filters/list';
 
 interface SkippedSheetProps {
@@ -16,12 +16,7 @@ export function SkippedSheet({ rules, onClose }: SkippedSheetProps): ReactElemen
     const { t } = useTranslation();
     return (
         <Sheet label={t('blocker.list.skipped')} onClose={onClose}>
-            <Text role="heading" size="heading" weight="bold">
-                {t('blocker.list.skipped')}
-            </Text>
-            <Text size="small" tone="muted">
-                {t('blocker.list.skippedHint')}
-            </Text>
+            <SheetHeading title={t('blocker.list.skipped')} detail={t('blocker.list.skippedHint')} />
             <Rows>
                 {rules.slice(0, SHOWN_LIMIT).map(({ text, problem }, i) => (
                     <Row

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Sheet, Text, Tile } from '../../../components';
+import { Button, Sheet, SheetHeading, Text } from '../../../components';
 import { hostOf } from '../../../core/address/url';
 import type { Draft, Userscript } from '../../../core/userscripts/script';
 import { isNewer } from '../../../core/userscripts/version';
@@ -63,17 +63,7 @@ export function ReviewSheet({ draft, onClose }: ReviewSheetProps): ReactElement 
 
     return (
         <Sheet label={t('userscripts.review.label')} onClose={onClose}>
-            <View style={styles.row}>
-                <Tile icon="code" tone="accent" size={44} />
-                <View style={styles.fill}>
-                    <Text role="heading" size="heading" weight="bold" numberOfLines={2}>
-                        {draft.header.name}
-                    </Text>
-                    <Text size="small" tone="muted" numberOfLines={3}>
-                        {byline(draft, lastConfirmed, t)}
-                    </Text>
-                </View>
-            </View>
+            <SheetHeading icon="code" title={draft.header.name} detail={byline(draft, lastConfirmed, t)} />
             {draft.header.description !== '' && <Text numberOfLines={4}>{draft.header.description}</Text>}
             <SkippedLines draft={draft} />
             {lastConfirmed ? <NextVersion draft={draft} before={lastConfirmed} /> : <FirstVersion draft={draft} />}
