@@ -1,3 +1,4 @@
+import DeviceInfo from 'react-native-device-info';
 import type { Crashes } from '../services/crashes';
 
 interface RejectionTracker {
@@ -10,6 +11,8 @@ declare const global: { HermesInternal?: { enablePromiseRejectionTracker(tracker
 const LAST_WRITE_MS = 1000;
 
 export const crashes: Crashes = {
+    versions: () =>
+        `${DeviceInfo.getReadableVersion()} on ${DeviceInfo.getSystemName()} ${DeviceInfo.getSystemVersion()}`,
     onUncaught(listener) {
         const passOn = ErrorUtils.getGlobalHandler();
         ErrorUtils.setGlobalHandler((error, isFatal) => {

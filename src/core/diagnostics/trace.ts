@@ -12,7 +12,8 @@ export function traceOf(error: unknown): string {
     if (!(error instanceof Error)) {
         return '';
     }
-    const { name, message, stack = '' } = error;
+    // A native module's rejection overwrites these fields with whatever it has, null included.
+    const [name, message, stack] = [error.name, error.message, error.stack].map(String);
     // A message can have lines that look like frames.
     const messageAt = message === '' ? -1 : stack.indexOf(`: ${message}`);
     const frames = stack

@@ -1,7 +1,5 @@
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
-import { version } from '../../../package.json';
 import { ConfirmDialog, IconButton, Row, Rows, Screen, Section, Switch, Text } from '../../components';
 import { COUNTERS, type Report, reportText } from '../../core/diagnostics/report';
 import { useEnvironment } from '../../hooks/useEnvironment';
@@ -30,7 +28,7 @@ export function DiagnosticsScreen(): ReactElement {
     const isEmpty = !report || Object.keys(report.counts).length + report.faults.length === 0;
 
     function share(): Promise<boolean> {
-        const heading = `${t('common.appName')} ${version}, ${Platform.OS} ${Platform.Version}`;
+        const heading = `${t('common.appName')} ${services.crashes.versions()}`;
         return attempt(() => report && services.sharing.share(reportText(report, heading)));
     }
 
