@@ -1,4 +1,4 @@
-import { type ReactElement, type Ref, useImperativeHandle, useRef } from 'react';
+import { type ReactElement, type Ref, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { DeviceContext } from '../../context/DeviceContext';
 import { useTheme } from '../../context/ThemeContext';
@@ -20,6 +20,9 @@ export function Input({ label, content = 'words', style, onFocus, ref, ...rest }
     const input = useRef<TextInput>(null);
     const isWords = content === 'words';
     useImperativeHandle(ref, () => input.current as TextInput, []);
+    // In a dialog `value` comes one render late, and the old text would be put back meanwhile, moving the cursor.
+    const [justTyped, setJustTyped] = useState<string | null>(null);
+    useLayoutEffect(() => setJustTyped(null), [justTyped]);
     return (
         <TextInput
             ref={input}
@@ -43,6 +46,11 @@ export function Input({ label, content = 'words', style, onFocus, ref, ...rest }
                 onFocus?.(event);
             }}
             {...rest}
+            value={justTyped ?? rest.value}
+            onChangeText={text => {
+                setJustTyped(rest.value === undefined ? null : text);
+                rest.onChangeText?.(text);
+            }}
             style={[styles.input, content === 'code' && styles.code, { color: theme.text }, style]}
         />
     );

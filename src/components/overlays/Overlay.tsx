@@ -1,5 +1,5 @@
-import { Portal, PortalProvider } from '@gorhom/portal';
-import { createContext, type ReactElement, type ReactNode, useEffect, useReducer } from 'react';
+import { PortalProvider, usePortal } from '@gorhom/portal';
+import { createContext, type ReactElement, type ReactNode, useEffect, useId, useLayoutEffect, useReducer } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSystemBack } from '../../context/DeviceContext';
 import { ThemeContext, useTheme } from '../../context/ThemeContext';
@@ -12,6 +12,15 @@ interface OverlayProps {
 }
 
 const CountContext = createContext<((change: number) => void) | null>(null);
+
+/** The library's own Portal passes a change on only after the frame, and a field in it then drops what is typed fast. */
+function Portal({ children }: Pick<OverlayProps, 'children'>): null {
+    const name = useId();
+    const { updatePortal, removePortal } = usePortal();
+    useLayoutEffect(() => updatePortal(name, children), [updatePortal, name, children]);
+    useLayoutEffect(() => () => removePortal(name), [removePortal, name]);
+    return null;
+}
 
 /** Draws overlays above its children. They stay in the app's own window, unlike a Modal, so the lock can cover them. */
 export function OverlayHost({ children }: Pick<OverlayProps, 'children'>): ReactElement {
