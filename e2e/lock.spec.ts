@@ -23,7 +23,10 @@ async function leaveFor(phone, ...buttons) {
 test('acceptance 9: after two minutes in the background the app is locked, and the right PIN opens it', async ({
     phone,
 }) => {
-    await phone.tap('Menu', 'Settings', 'App lock');
+    await phone.tap('Menu', 'Settings');
+    await expect(phone.text('The app lock is off')).toBeVisible();
+    await phone.photograph('lock-in-settings');
+    await phone.tap('App lock');
     await phone.photograph('lock-off');
     await phone.tap('Lock Winnow', '1', '2', '3');
     await expect(phone.control('Enter')).toBeDisabled();

@@ -25,7 +25,7 @@ export function AppLockScreen(): ReactElement {
             <Rows>
                 <Row
                     icon={isOn ? 'lock' : 'unlocked'}
-                    iconTone={isOn ? 'success' : 'muted'}
+                    iconTone={isOn ? 'accent' : 'muted'}
                     title={t(isOn ? 'lock.isOn' : 'lock.isOff')}
                     detail={t('lock.purpose')}
                     lines={4}
