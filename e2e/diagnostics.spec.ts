@@ -1,7 +1,9 @@
 import { expect, serve, test } from './support/test';
 
 async function crash(phone, message) {
-    await phone.window.evaluate(text => void Promise.reject(new RangeError(text)), message);
+    await phone.window.evaluate(text => {
+        Promise.reject(new RangeError(text));
+    }, message);
     await expect.poll(() => phone.errors.length).toBe(2);
     phone.errors.length = 0;
 }

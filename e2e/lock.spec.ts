@@ -65,7 +65,7 @@ test('acceptance 9: after two minutes in the background the app is locked, and t
 });
 
 test('a page lives on behind the lock, where nothing shows or can be reached', async ({ phone, sites }) => {
-    const diary = serve(sites, 'diary', { '/': '<title>Diary</title><h1>Dear diary</h1>' });
+    const diary = serve(sites, 'diary', { '/': '<script>ask = () => (answer = prompt("Whose diary?"))</script>' });
     const sent = serve(sites, 'sent', { '/': '<title>Sent</title>' });
     const content = phone.screen.locator('#behind-the-lock');
     await setGuard(phone, 'Screen lock only');
@@ -78,7 +78,7 @@ test('a page lives on behind the lock, where nothing shows or can be reached', a
     await phone.tap('Menu');
 
     await leaveFor(phone, 'Skip 2 min');
-    await phone.page.evaluate(() => void setTimeout(() => (window.answer = prompt('Whose diary?'))));
+    await phone.page.evaluate(() => setTimeout(window.ask));
     await expect(content).toContainText('Whose diary?');
     await phone.window.keyboard.type('intruder');
     for (let i = 0; i < 16; i++) {
@@ -92,7 +92,10 @@ test('a page lives on behind the lock, where nothing shows or can be reached', a
     await expect(content).toHaveCSS('opacity', '0');
 
     await typePin(phone, PIN);
-    await phone.screen.getByRole('dialog').getByRole('textbox').pressSequentially('mine');
+    await phone.screen.getByRole('dialog').getByRole('textbox').click();
+    // The field selects its text one task after it gets the focus.
+    await phone.window.evaluate(() => new Promise(resolve => setTimeout(resolve)));
+    await phone.window.keyboard.type('mine');
     await phone.tap('OK');
     await expect.poll(() => phone.page.evaluate(() => window.answer)).toBe('mine');
 
