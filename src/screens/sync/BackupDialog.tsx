@@ -10,7 +10,7 @@ interface BackupDialogProps {
     confirmLabel: string;
     /** The backup that is to be merged, if it is not one that is to be saved. */
     file?: SyncFile;
-    onConfirm(categories: Category[]): unknown;
+    onConfirm(categories: Category[]): Promise<unknown>;
     onClose(): void;
 }
 
@@ -20,19 +20,13 @@ export function BackupDialog({ file, confirmLabel, onConfirm, onClose, ...texts 
     const offered = CATEGORIES.filter(category => !file || file[category]?.length);
     const [isOn, setOn] = useState({ bookmarks: true, history: Boolean(file), settings: true, userscripts: true });
     const chosen = offered.filter(category => isOn[category]);
-
-    async function confirm(): Promise<void> {
-        await onConfirm(chosen);
-        onClose();
-    }
-
     return (
         <Dialog
             {...texts}
             onClose={onClose}
             actions={[
                 { label: t('common.cancel'), kind: 'outlined', onPress: onClose },
-                { label: confirmLabel, disabled: chosen.length === 0, onPress: confirm },
+                { label: confirmLabel, disabled: chosen.length === 0, onPress: () => onConfirm(chosen).then(onClose) },
             ]}>
             <Rows>
                 {offered.map(category => (

@@ -7,13 +7,26 @@ import type { Storage } from '../../../storage';
 import { runInSlices } from '../../slices';
 import type { Collection } from './collection';
 
+/** Finding nothing takes a look at every record, so that answer is kept until something changes. */
+function unsentCheck(check: () => Promise<boolean>, watch: Collection['watch']): () => Promise<boolean> {
+    let [revision, sentRevision] = [1, 0];
+    watch(() => revision++);
+    return async () => {
+        const checked = revision;
+        const hasUnsent = checked !== sentRevision && (await check());
+        sentRevision = hasUnsent ? sentRevision : checked;
+        return hasUnsent;
+    };
+}
+
 export function bookmarkCollection({ bookmarks, sync }: Storage): Collection<Bookmark> {
+    const watch: Collection['watch'] = listener => bookmarks.events.on('changed', listener);
     return {
         rules: BOOKMARK_RULES,
         read: async () => ({ records: [await bookmarks.all(), await sync.tombstones('bookmarks')].flat() }),
         receive: changes => bookmarks.receive(changes),
-        hasUnsent: () => sync.hasUnsent('bookmarks'),
-        watch: listener => bookmarks.events.on('changed', listener),
+        hasUnsent: unsentCheck(() => sync.hasUnsent('bookmarks'), watch),
+        watch,
     };
 }
 
@@ -21,6 +34,7 @@ export function historyCollection(
     { history, sync }: Storage,
     time: Pick<Services, 'clock' | 'scheduler'>,
 ): Collection<HistoryRecord> {
+    const watch: Collection['watch'] = listener => history.events.on('changed', listener);
     return {
         rules: HISTORY_RULES,
         async read() {
@@ -38,7 +52,7 @@ export function historyCollection(
             };
         },
         receive: changes => history.receive(changes),
-        hasUnsent: () => sync.hasUnsent('history'),
-        watch: listener => history.events.on('changed', listener),
+        hasUnsent: unsentCheck(() => sync.hasUnsent('history'), watch),
+        watch,
     };
 }
