@@ -1,13 +1,12 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { streamSSE } from 'hono/streaming';
-import { TEST_LOGINS } from '../dev/sites/directory';
 import { define } from '../dev/sites/hosts/ai';
 import type { Sites } from '../dev/sites/startSites';
+import { addModels, DEMO, expectReplies, fillModel } from './support/assistant';
 import type { Phone } from './support/phone';
 import { arrivals, expect, serve, test } from './support/test';
 
-const DEMO = TEST_LOGINS['Assistant, as OpenAI'];
 const TITLE = 'The night ferry returns to the northern islands';
 
 /** The text of each chat that reaches the demo provider. A reply to "Hang" never ends. */
@@ -29,31 +28,11 @@ function overhear(sites: Sites) {
     return heard;
 }
 
-async function fillModel(phone: Phone, changes = {}) {
-    const { key, modelName, baseUrl } = { ...DEMO, ...changes };
-    await phone.fill('API key', key);
-    await phone.fill('Model name', modelName);
-    await phone.fill('Base URL', baseUrl);
-}
-
-async function addModels(phone: Phone, ...models: object[]) {
-    await phone.tap('Menu', 'Settings', 'Models');
-    for (const model of models) {
-        await phone.tap('Add model');
-        await fillModel(phone, model);
-        await phone.tap('Save');
-        await expect(phone.control('Save')).toHaveCount(0);
-    }
-    await phone.photograph('assistant-models');
-    await phone.tap('Back', 'Back');
-}
-
 async function say(phone: Phone, text: string) {
     await phone.fill('Message', text);
     await phone.tap('Send');
 }
 
-const expectReplies = (phone: Phone, count: number) => expect(phone.control('Copy reply')).toHaveCount(count);
 const closeSheet = (phone: Phone) => phone.press('System Back');
 
 function filesHolding(phone: Phone, text: string) {

@@ -1,3 +1,4 @@
+import { addModels, expectReplies } from './support/assistant';
 import { expectAt, expectFilesNaming } from './support/privacy';
 import { NEWS, openInNewTab } from './support/tabs';
 import { expect, test } from './support/test';
@@ -64,6 +65,13 @@ async function browseMarkedSite(phone, sites) {
     await phone.tap('Back');
 }
 
+async function summarise(phone) {
+    await addModels(phone, {});
+    await phone.tap('Assistant', 'Summarise page');
+    await expectReplies(phone, 1);
+    await phone.press('System Back');
+}
+
 async function clear(phone, ...taps: string[]) {
     await phone.tap(...taps, 'Clear now');
     await phone.photograph('clear-question');
@@ -87,6 +95,7 @@ test('incognito leaves no byte on the phone and nothing with the site, also afte
     await phone.page.expect('recall()').toBe('');
     await browseMarkedSite(phone, sites);
     await reported(phone.page, 'visits').toBe(2);
+    await summarise(phone);
     await phone.press('Leave the app');
     await phone.press('Return to the app');
     await expectFilesNaming(phone, MARKER).toEqual([]);
@@ -112,6 +121,7 @@ test('incognito leaves no byte on the phone and nothing with the site, also afte
 test('Clear data leaves no byte of what it clears, and nothing with the site', async ({ phone, sites }) => {
     await phone.visit('news.localhost');
     await browseMarkedSite(phone, sites);
+    await summarise(phone);
     await expectFilesNaming(phone, MARKER, NOT_OURS).toEqual(['winnow.db']);
     await phone.page.evaluate('setInterval(() => (localStorage.seen = document.cookie = "seen=again"), 10)');
     await phone.tap('Menu', 'Settings', 'Clear data');

@@ -63,6 +63,8 @@ export interface NavigationRequest extends OfTab {
     isMainFrame: boolean;
     hasGesture: boolean;
     isRedirect: boolean;
+    /** Only iOS asks about these. */
+    isHistoryStep?: boolean;
 }
 
 /** Each question, and the form of its answer. */

@@ -21,13 +21,13 @@ export function applyDocumentRules({ navigator }: Web, blocker: Blocker, clock: 
         return count > REWRITE_LIMIT;
     }
 
-    navigator.addRule(({ page, url, method }: Navigation): Ruling | null => {
+    navigator.addRule(({ page, url, method, isHistoryStep }: Navigation): Ruling | null => {
         if (!isWebUrl(url) || !blocker.isOnFor(originOf(url), page.incognito)) {
             return null;
         }
         const engine = blocker.engineFor(page);
         // A form's body would be lost on the way to another address, and a jump within the page would reload it.
-        const mayMove = method === 'GET' && withoutHash(url) !== withoutHash(page.current.url);
+        const mayMove = method === 'GET' && !isHistoryStep && withoutHash(url) !== withoutHash(page.current.url);
         const cleaned = mayMove ? engine.cleanAddress(url) : url;
         if (cleaned !== url && !isGoingInCircles(page, cleaned.split('?', 1)[0])) {
             return { action: 'redirect', url: cleaned };

@@ -70,10 +70,11 @@ export class AddressGuard {
     }
 
     private judge(navigation: Navigation): Ruling | null {
-        const { page, url, method, isUnderWay } = navigation;
+        const { page, url, method, isUnderWay, isHistoryStep } = navigation;
         const isForm = method !== 'GET';
         // A step through history, or a jump within the page, would become a new visit.
-        const keepsParameters = isForm || isUnderWay || withoutHash(url) === withoutHash(page.current.url);
+        const keepsParameters =
+            isForm || isUnderWay || isHistoryStep || withoutHash(url) === withoutHash(page.current.url);
         const upgraded = this.upgraded(page, url);
         const sent = keepsParameters ? upgraded : this.cleaned(page, upgraded);
         const isSentBack = sent !== url && this.isSentBack(navigation, sent);

@@ -12,12 +12,17 @@ export function ProtectionsCard(): ReactElement {
     const { t } = useTranslation();
     const { protections } = useEnvironment().runtime.privacy;
     const settings = useAppSelector(state => state.settings);
-    const states = [
+    const usual = [
         { name: t('privacy.status.names.blocking'), isOn: settings.blockingEnabled },
         ...PROTECTIONS.map(protection => ({
             name: t(`privacy.status.names.${protection}`),
             isOn: protections.isFixed(protection) || isSwitchedOn(settings, protection),
         })),
+    ];
+    const states = [
+        ...usual,
+        { name: t('lock.title'), isOn: settings.lockEnabled },
+        { name: t('privacy.onExit.title'), isOn: settings.clearOnExit.length > 0 },
     ];
     const on = states.filter(({ isOn }) => isOn).length;
     const areAllOn = on === states.length;
@@ -25,7 +30,7 @@ export function ProtectionsCard(): ReactElement {
         <Rows>
             <Row
                 icon={on > 0 ? 'shield' : 'shieldOff'}
-                iconTone={areAllOn ? 'accent' : 'warning'}
+                iconTone={usual.every(({ isOn }) => isOn) ? 'accent' : 'warning'}
                 title={areAllOn ? t('privacy.status.all') : t('privacy.status.some', { on, all: states.length })}
                 detail={t('privacy.status.hint')}
             />

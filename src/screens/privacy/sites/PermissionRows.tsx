@@ -6,8 +6,8 @@ import { CHOICES, DEVICE_PERMISSIONS } from '../../../core/sites';
 import { SETTING_ICONS } from '../wording';
 import type { EditedSite } from './useSite';
 
-/** WebKit settles these without asking the app, so a choice here would do nothing. */
-const NOT_OURS: string[] = Platform.OS === 'ios' ? ['location', 'protectedMedia'] : [];
+/** WebKit settles this without asking the app, so a choice here would do nothing. */
+const NOT_OURS: string[] = Platform.OS === 'ios' ? ['protectedMedia'] : [];
 const PERMISSIONS = [...DEVICE_PERMISSIONS, 'popups' as const].filter(name => !NOT_OURS.includes(name));
 const TONES = { ask: undefined, allow: 'accent', block: 'danger' } as const;
 
