@@ -1,4 +1,4 @@
-import { parse } from 'tldts-experimental';
+import { parse } from 'tldts';
 import { BLANK_URL, isLocalHost, isWebUrl, parseUrl } from './url';
 
 const AUTHORITY = /^(\[[\da-f:.]+\]|[^\s/?#:@\\]+)(:\d{1,5})?([/?#].*)?$/i;

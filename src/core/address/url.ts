@@ -1,4 +1,4 @@
-import { getDomain } from 'tldts-experimental';
+import { getDomain } from 'tldts';
 import { URL } from 'whatwg-url-minimum';
 
 export type Url = URL;

@@ -1,4 +1,4 @@
-import { parse } from 'tldts-experimental';
+import { parse } from 'tldts';
 import { hostOf } from '../address/url';
 import type { Header } from './header';
 import { type Pattern, patternTest } from './patterns';

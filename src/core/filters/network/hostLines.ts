@@ -1,4 +1,4 @@
-import { parse } from 'tldts-experimental';
+import { parse } from 'tldts';
 import { isLocalHost } from '../../address/url';
 import { asciiName } from '../hosts';
 import type { Problem } from '../problems';
