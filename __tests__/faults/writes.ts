@@ -9,11 +9,13 @@ import { EXTRA_LIST, settled } from './launchApp';
 
 const SITE = 'https://site.example';
 const FILE = 'http://files.localhost/missing.bin';
+const MODEL = { provider: 'openai', baseUrl: 'http://extra.localhost/v1', modelName: 'demo', label: '' };
 const IMPORTED = Array.from({ length: 600 }, (_, i) => `<DT><A HREF="https://imported.example/${i}">Page ${i}</A>`);
 const EXPORT = `<!DOCTYPE NETSCAPE-Bookmark-file-1><DL>${IMPORTED.join('\n')}</DL>`;
 
 const bookmarksAt = async ({ storage }, host) => (await storage.bookmarks.all()).filter(b => b.url?.includes(host));
 const wasVisited = async ({ storage }, host) => (await storage.history.all()).some(({ url }) => url.includes(host));
+const modelOf = ({ runtime }) => runtime.assistant.models.all.value[0];
 const scriptId = ({ runtime }) => runtime.userscripts.installed.value[0].id;
 
 async function visit(app, id) {
@@ -86,6 +88,18 @@ export const WRITES = {
     'a userscript’s value': {
         make: app => app.runtime.userscripts.values.change(scriptId(app), false, [['seen', '7']]),
         holds: app => app.runtime.userscripts.values.of(scriptId(app), false).entries.get('seen') === '7',
+    },
+    'a model and its key': {
+        make: ({ runtime }) => runtime.assistant.models.save({ ...MODEL, key: 'sk-test' }),
+        holds: app => modelOf(app) && app.runtime.assistant.models.hasKey(modelOf(app)),
+    },
+    'a question to the assistant': {
+        make: app =>
+            app.runtime.assistant.chats.ask(
+                { chatId: 'chat', incognito: false, text: 'Why?', page: null },
+                { model: modelOf(app), promptId: null, systemText: '' },
+            ),
+        holds: async ({ runtime }) => (await runtime.assistant.chats.open('chat'))?.messages[0].text === 'Why?',
     },
     'a download': {
         make: ({ runtime }) => runtime.downloads.start({ url: FILE, pageUrl: null, incognito: false }),
