@@ -47,7 +47,7 @@ test('a page reaches a blocked host by no route, and by all with blocking off', 
     await phone.tap('Menu', 'History');
     await expect(phone.control('Every route')).toBeVisible();
     await phone.tap('Back', /requests? blocked/);
-    await phone.photograph('report');
+    await phone.photograph('report-one-host');
     expect(routesTaken()).toBe('');
 
     await phone.loading(() => phone.tap('Block ads on this site'));

@@ -142,7 +142,7 @@ test('the text size shows at once, and is kept', async ({ phone }) => {
     const usual = await phone.page.evaluate(lineHeight);
     await phone.tap('Menu', 'Text size');
     for (const percent of ['110%', '125%', '150%']) {
-        await phone.tap('Larger text');
+        await phone.tap('Raise: Text size');
         await expect(phone.text(percent)).toBeVisible();
     }
     await phone.page.expect(lineHeight).toBeGreaterThan(usual * 1.4);

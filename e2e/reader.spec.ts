@@ -90,7 +90,7 @@ test('the reader’s pictures obey the blocker on every hop, and carry their tab
 
 test('an article is read aloud, with pause, skip, speed and the paragraph marked', async ({ phone }) => {
     const spoken = phone.panel.getByLabel('Spoken');
-    const marked = phone.screen.getByRole('article').locator('[aria-selected=true]');
+    const marked = phone.screen.getByRole('article').getByTestId('spoken');
     await phone.panel.getByLabel('hold each sentence').check();
     await phone.visit('http://news.localhost/');
     await phone.tap('Menu', 'Read aloud');

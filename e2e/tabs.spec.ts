@@ -45,7 +45,7 @@ test('tabs are switched without a reload, closed, brought back, and outlive the 
     await expect(phone.text('No open tabs')).toBeVisible();
     await phone.photograph('tabs-empty');
     await phone.tap('Undo');
-    await expect(phone.control(NEWS)).toHaveAttribute('aria-selected', 'true');
+    await expect(phone.control(NEWS)).toBeChecked();
     await phone.tap(FORUM);
     await phone.page.expect('document.title').toBe(FORUM);
 
@@ -71,7 +71,9 @@ test('groups are made, filled by drag or by menu, renamed, recoloured, deleted a
 }) => {
     await phone.visit('news.localhost');
     await openInNewTab(phone, 'http://forum.localhost/');
-    await openInNewTab(phone, serve(sites, 'tides', { '/': `<title>${TIDES}</title><h1>High water</h1>` }));
+    const tides = `<title>${TIDES}</title><body style="margin: 20px; font: 24px sans-serif; background: #e4f0f8">
+        <h2>High water</h2><p>Monday 06:10<p>Tuesday 07:02<p>Wednesday 07:55<p>Thursday 08:46`;
+    await openInNewTab(phone, serve(sites, 'tides', { '/': tides }));
     await phone.tap('Tabs', 'More', 'New group', 'Save');
     await expect(phone.text('Give the group a name.')).toBeVisible();
     await phone.photograph('tabs-group-dialog');
@@ -93,7 +95,7 @@ test('groups are made, filled by drag or by menu, renamed, recoloured, deleted a
     await phone.tap('Rose', 'Save', 'Edit Island trip', 'Delete group');
     await expectGrid(phone).toEqual(['Local · 2', NEWS, FORUM]);
     await phone.tap('Undo');
-    await expect(phone.control(TIDES)).toHaveAttribute('aria-selected', 'true');
+    await expect(phone.control(TIDES)).toBeChecked();
 
     await phone.start();
     await phone.tap('Tabs');

@@ -37,13 +37,14 @@ export function controlFaults(screen: Locator) {
                 if (!label) {
                     return `unlabelled: ${control.outerHTML.slice(0, 200)}`;
                 }
-                // A count, an initial or "Off" is no name.
                 const lines = control.innerText
                     .toLowerCase()
                     .split('\n')
-                    .filter(line => /\p{L}{4}/u.test(line));
-                if (lines.length > 0 && !lines.some(line => label.toLowerCase().includes(line.trim()))) {
-                    return `mislabelled: ${label}, which shows ${lines[0]}`;
+                    .filter(line => line.length > 1);
+                // A count, an initial or "Off" is no name.
+                const name = lines.find(line => /\p{L}{4}/u.test(line));
+                if (name && !lines.some(line => label.toLowerCase().includes(line.trim()))) {
+                    return `mislabelled: ${label}, which shows ${name}`;
                 }
                 return !isInSentence && Math.min(width, height) < least ? `small: ${label}, ${width}×${height}` : [];
             });

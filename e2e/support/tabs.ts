@@ -15,7 +15,7 @@ export async function openInNewTab(phone: Phone, url: string) {
 export function expectGrid(phone: Phone) {
     return expect.poll(() =>
         phone.screen
-            .locator('[role=button][aria-selected], [role=heading]:has-text(" · ")')
+            .locator('[role=radio]:not([role=radiogroup] *, [role=dialog] *), [role=heading]:has-text(" · ")')
             .filter({ visible: true })
             .evaluateAll(all =>
                 all

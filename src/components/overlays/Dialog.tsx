@@ -33,7 +33,10 @@ export function Dialog({ title, message, actions, cancellable, onClose, children
             <Scrim />
             <SafeAreaView style={styles.middle}>
                 <Card style={styles.card}>
-                    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                    <ScrollView
+                        persistentScrollbar
+                        keyboardShouldPersistTaps="handled"
+                        contentContainerStyle={styles.content}>
                         <Text role="heading" size="heading" weight="bold">
                             {title}
                         </Text>

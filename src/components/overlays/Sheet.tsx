@@ -17,6 +17,8 @@ interface SheetProps {
 }
 
 const MOTION = { duration: DURATION.sheet };
+/** Below this, on its side or under a keyboard, a share of the screen would leave no room to read. */
+const LOW_ROOM = 520;
 
 function Handle(): ReactElement {
     return <View style={[styles.handle, { backgroundColor: `${useTheme().muted}66` }]} />;
@@ -29,7 +31,10 @@ export function Sheet({ label, onClose, height, children }: SheetProps): ReactEl
     const sheet = useRef<BottomSheet>(null);
     const content = [styles.content, { paddingBottom: insets.bottom + PAGE_MARGIN }];
     const [room, setRoom] = useState<number>();
-    const topInset = insets.top + TOUCH_SIZE;
+    const fillsRoom = height !== undefined && room !== undefined && room < LOW_ROOM;
+    const topInset = insets.top + (fillsRoom ? SPACE.small : TOUCH_SIZE);
+    // A point short, as the library will not move a sheet to the very top when the phone turns or the keyboard opens.
+    const tallest = room && room - topInset - 1;
     useCountAsSheet();
     return (
         <Overlay label={label} onClose={onClose}>
@@ -44,10 +49,9 @@ export function Sheet({ label, onClose, height, children }: SheetProps): ReactEl
                 accessibilityLabel={null}
                 enablePanDownToClose
                 enableDynamicSizing={!height}
-                snapPoints={height && [height]}
+                snapPoints={height && [fillsRoom ? '99%' : height]}
                 topInset={topInset}
-                // When the phone turns or the keyboard opens, the library will not move a sheet to the very top.
-                maxDynamicContentSize={room && room - topInset - 1}
+                maxDynamicContentSize={tallest}
                 animationConfigs={MOTION}
                 backgroundComponent={null}
                 handleComponent={Handle}

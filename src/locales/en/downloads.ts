@@ -91,8 +91,6 @@ export const downloads = {
     connections: 'Connections',
     connectionsHint: 'From 1 to {{most}}',
     oneConnection: 'This server allows only one',
-    less: 'Lower: {{name}}',
-    more: 'Raise: {{name}}',
     incognitoHint: 'The file stays on the phone after you leave incognito.',
     start: 'Download',
     cancelAll: 'Cancel all',

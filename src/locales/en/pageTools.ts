@@ -69,8 +69,6 @@ export const pageTools = {
         title: 'Text size',
         hint: 'For all sites',
         percent: '{{percent}}%',
-        smaller: 'Smaller text',
-        larger: 'Larger text',
         reset: 'Reset',
     },
     longPress: {

@@ -1,6 +1,6 @@
 import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Icon, Row, Rows, Section } from '../../components';
+import { Badge, Icon, Row, RowButton, Rows, Section } from '../../components';
 import { searchEngineName } from '../../constants/searchEngines';
 import { displayOrigin } from '../../core/address/display';
 import { typedAddress } from '../../core/address/input';
@@ -14,7 +14,6 @@ import { pasteAndGo, suggest, suggestRecent, takeSuggestion } from '../../store/
 import { submitAddress } from '../../store/pages/thunks';
 import type { Thunk } from '../../store/types';
 import { nameOf, PageRow } from '../library/PageRow';
-import { RowButton } from '../library/RowButton';
 
 interface SuggestionsProps {
     /** Empty until the user has typed something. */

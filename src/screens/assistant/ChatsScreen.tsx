@@ -1,6 +1,6 @@
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog, EmptyCard, IconButton, Row, Screen } from '../../components';
+import { ConfirmDialog, EmptyCard, IconButton, Row, RowButton, Screen } from '../../components';
 import { displayOrigin } from '../../core/address/display';
 import type { Chat } from '../../core/assistant/chat';
 import { timeAgo } from '../../core/dates';
@@ -10,7 +10,6 @@ import { useStoredList } from '../../hooks/useStored';
 import type { Stretch } from '../../storage/library/statements';
 import { openChat } from '../../store/assistant/sheet';
 import { selectIsIncognito } from '../../store/tabs/selectors';
-import { RowButton } from '../library/RowButton';
 import { SearchedList } from '../library/SearchedList';
 import { IncognitoLook } from '../tabs/IncognitoLook';
 

@@ -40,7 +40,8 @@ export function Chip({ text, label = text, icon, endIcon, isOn, onPress }: ChipP
 }
 
 const styles = StyleSheet.create({
-    target: { flexShrink: 1, justifyContent: 'center' },
+    // Chips shrink in proportion to their width, so an unbounded one would crush its neighbour.
+    target: { maxWidth: 200, flexShrink: 1, justifyContent: 'center' },
     face: {
         minHeight: 34,
         flexDirection: 'row',

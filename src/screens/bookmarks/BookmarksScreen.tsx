@@ -1,7 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, type Choice, ChoiceSheet, EmptyCard, IconButton, Row, Screen } from '../../components';
+import { Button, type Choice, ChoiceSheet, EmptyCard, IconButton, Row, RowButton, Screen } from '../../components';
 import type { Bookmark } from '../../core/library/bookmark';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import { useAttempt } from '../../hooks/useStore';
@@ -10,7 +10,6 @@ import type { Stretch } from '../../storage/library/statements';
 import { exportBookmarks, importBookmarks, type ImportOutcome } from '../../store/library/bookmarkFiles';
 import { deleteBookmark } from '../../store/library/bookmarks';
 import { nameOf, PageRow } from '../library/PageRow';
-import { RowButton } from '../library/RowButton';
 import { SearchedList } from '../library/SearchedList';
 import { usePageChoices } from '../library/usePageChoices';
 import type { Routes } from '../routes';

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, EmptyCard, Row, Rows, Sheet, Text } from '../../components';
+import { Card, EmptyCard, Row, Rows, Sheet, SheetHeading, Text } from '../../components';
 import type { Fault } from '../../core/diagnostics/report';
 
 interface FaultsProps {
@@ -41,12 +41,7 @@ export function Faults({ faults }: FaultsProps): ReactElement {
             </Rows>
             {opened && (
                 <Sheet label={opened.what} onClose={() => setOpened(null)}>
-                    <Text role="heading" size="heading" weight="bold">
-                        {opened.what}
-                    </Text>
-                    <Text size="small" tone="muted">
-                        {whenOf(opened)}
-                    </Text>
+                    <SheetHeading title={opened.what} detail={whenOf(opened)} />
                     <Card padded>
                         <Text size="caption" face="code" selectable>
                             {opened.trace || t('diagnostics.noTrace')}

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row } from '../../components';
+import { Row, Stepper } from '../../components';
 import { MOST_CONNECTIONS } from '../../core/downloads/rules';
-import { Stepper } from './Stepper';
 
 interface ConnectionsRowProps {
     value: number;

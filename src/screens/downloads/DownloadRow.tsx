@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, IconButton, Row } from '../../components';
+import { Badge, IconButton, Row, RowButton } from '../../components';
 import { displayOrigin } from '../../core/address/display';
 import { type Activity, type Download, hasEnded } from '../../core/downloads/download';
 import { useAppSelector, useAttempt } from '../../hooks/useStore';
@@ -50,7 +50,7 @@ export const DownloadRow = memo(({ download, onDetails }: DownloadRowProps): Rea
             // The key makes Resume a new button, which takes a tap while Pause is still closing the connections.
             return <IconButton key={state} icon={main.icon} label={label} onPress={() => attempt(main.run)} />;
         }
-        return <IconButton icon="more" kind="plain" label={t('downloads.detailsOf', { name })} onPress={showDetails} />;
+        return <RowButton icon="more" label={t('downloads.detailsOf', { name })} onPress={showDetails} />;
     }
 
     return (

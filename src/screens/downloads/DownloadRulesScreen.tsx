@@ -1,11 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row, Rows, Screen, Section, Switch } from '../../components';
+import { Row, Rows, Screen, Section, Stepper, SwitchRow } from '../../components';
 import { BATTERY_MARGIN, HIGHEST_BATTERY_LIMIT } from '../../core/downloads/rules';
 import { useSetting } from '../../hooks/useSetting';
 import { ConnectionsRow } from './ConnectionsRow';
 import { FolderSheet } from './FolderSheet';
-import { Stepper } from './Stepper';
 
 /** Where downloads go, and when they may run. */
 export function DownloadRulesScreen(): ReactElement {
@@ -30,11 +29,12 @@ export function DownloadRulesScreen(): ReactElement {
             </Section>
             <Section title={t('downloads.whenToRun')}>
                 <Rows>
-                    <Row
+                    <SwitchRow
                         icon="wifi"
                         title={t('downloads.wifiOnly')}
                         detail={t('downloads.wifiOnlyHint')}
-                        trailing={<Switch label={t('downloads.wifiOnly')} value={wifiOnly} onChange={setWifiOnly} />}
+                        value={wifiOnly}
+                        onChange={setWifiOnly}
                     />
                     <Row
                         icon="battery"

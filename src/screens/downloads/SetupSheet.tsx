@@ -3,7 +3,7 @@ import prettyBytes from 'pretty-bytes';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, ConfirmDialog, Field, Row, Rows, Sheet, SheetHeading, Text } from '../../components';
+import { Button, ConfirmDialog, Field, Footnote, Row, Rows, Sheet, SheetHeading, Text } from '../../components';
 import { displayOrigin } from '../../core/address/display';
 import { isMadeByPage } from '../../core/downloads/download';
 import { cleanFileName, fileNameFrom } from '../../core/downloads/fileName';
@@ -107,11 +107,7 @@ export function SetupSheet({ offer }: SetupSheetProps): ReactElement {
                     {failureText(lackOfSpace, t)}
                 </Text>
             )}
-            {request.incognito && (
-                <Text size="small" tone="muted">
-                    {t('downloads.incognitoHint')}
-                </Text>
-            )}
+            {request.incognito && <Footnote>{t('downloads.incognitoHint')}</Footnote>}
             <View style={styles.buttons}>
                 <Button
                     kind="outlined"

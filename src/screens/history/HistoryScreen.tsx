@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type Choice, ChoiceSheet, EmptyCard, IconButton, Screen } from '../../components';
+import { type Choice, ChoiceSheet, EmptyCard, IconButton, RowButton, Screen } from '../../components';
 import { displayOrigin, readableHost } from '../../core/address/display';
 import { hostOf, siteOf } from '../../core/address/url';
 import { type HistoryEntry, TIME_RANGES, type TimeRange } from '../../core/library/history';
@@ -11,7 +11,6 @@ import { useStoredList } from '../../hooks/useStored';
 import type { Stretch } from '../../storage/library/statements';
 import { clearHistory, deleteHistoryEntry } from '../../store/library/history';
 import { nameOf, PageRow } from '../library/PageRow';
-import { RowButton } from '../library/RowButton';
 import { SearchedList } from '../library/SearchedList';
 import { usePageChoices } from '../library/usePageChoices';
 import { ClearHistoryDialog } from '../sync/ClearHistoryDialog';

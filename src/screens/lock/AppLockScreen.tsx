@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, ChoiceSheet, Row, Rows, Screen, Section, Switch, Text } from '../../components';
+import { Card, ChoiceSheet, Row, Rows, Screen, Section, Switch, SwitchRow, Text } from '../../components';
 import { LOCK_TIMEOUTS_SEC } from '../../core/lock/rules';
 import { useSetting } from '../../hooks/useSetting';
 import { useAppSelector } from '../../hooks/useStore';
@@ -48,10 +48,11 @@ export function AppLockScreen(): ReactElement {
                             onPress={() => setOverlay('timeout')}
                         />
                         {sensorLabel && (
-                            <Row
+                            <SwitchRow
                                 icon="fingerprint"
                                 title={sensorLabel}
-                                trailing={<Switch label={sensorLabel} value={usesSensor} onChange={setUsesSensor} />}
+                                value={usesSensor}
+                                onChange={setUsesSensor}
                             />
                         )}
                         <Row icon="key" title={t('lock.change')} onPress={() => setOverlay('change')} />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Card, Text, Tile } from '../../components';
@@ -28,14 +28,16 @@ function ChosenSections(): ReactElement[] {
 export function NewTabPage({ isInPane }: NewTabPageProps): ReactElement {
     const { t } = useTranslation();
     const isIncognito = useAppSelector(selectIsIncognito);
+    const [isWide, setWide] = useState(false);
     return (
         <ScrollView
             keyboardShouldPersistTaps="handled"
+            onLayout={({ nativeEvent: { layout } }) => setWide(layout.width > layout.height)}
             style={StyleSheet.absoluteFill}
             contentContainerStyle={styles.content}>
             {!isInPane && (
                 <>
-                    <View style={styles.brand}>
+                    <View style={[styles.brand, !isWide && styles.lowered]}>
                         <Tile icon={isIncognito ? 'incognito' : 'logo'} tone="accent" size={44} />
                         <Text role="heading" size="display" weight="bold">
                             {t(isIncognito ? 'tabs.incognito.title' : 'common.appName')}
@@ -58,8 +60,8 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'center',
         gap: SPACE.small,
-        marginTop: 64,
         marginBottom: 8,
     },
+    lowered: { marginTop: 64 },
     search: { paddingVertical: 2 },
 });

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button, Card, IconButton, Row, Sheet, Text } from '../../components';
+import { Button, Card, Row, Sheet, Stepper } from '../../components';
 import { DEFAULTS } from '../../constants/defaults';
 import { TEXT_ZOOMS } from '../../core/settings';
 import { useSetting } from '../../hooks/useSetting';
@@ -15,25 +14,15 @@ export function TextSizeSheet({ onClose }: TextSizeSheetProps): ReactElement {
     const { t } = useTranslation();
     const [percent, setPercent] = useSetting('textZoom');
     const usual = DEFAULTS.settings.textZoom;
-    const [smaller, larger] = [-1, 1].map(step => TEXT_ZOOMS[TEXT_ZOOMS.indexOf(percent) + step]);
     const stepper = (
-        <>
-            <IconButton
-                icon="subtract"
-                label={t('pageTools.textSize.smaller')}
-                disabled={!smaller}
-                onPress={() => setPercent(smaller)}
-            />
-            <Text aria-live="polite" weight="bold" face="digits" centered style={styles.percent}>
-                {t('pageTools.textSize.percent', { percent })}
-            </Text>
-            <IconButton
-                icon="add"
-                label={t('pageTools.textSize.larger')}
-                disabled={!larger}
-                onPress={() => setPercent(larger)}
-            />
-        </>
+        <Stepper
+            label={t('pageTools.textSize.title')}
+            value={TEXT_ZOOMS.indexOf(percent)}
+            least={0}
+            most={TEXT_ZOOMS.length - 1}
+            text={t('pageTools.textSize.percent', { percent })}
+            onChange={index => setPercent(TEXT_ZOOMS[index])}
+        />
     );
     return (
         <Sheet label={t('pageTools.textSize.title')} onClose={onClose}>
@@ -49,7 +38,3 @@ export function TextSizeSheet({ onClose }: TextSizeSheetProps): ReactElement {
         </Sheet>
     );
 }
-
-const styles = StyleSheet.create({
-    percent: { minWidth: 56 },
-});

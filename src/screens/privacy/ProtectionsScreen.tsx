@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row, Rows, Screen, Section } from '../../components';
+import { Footnote, Row, Rows, Screen, Section, SwitchRow } from '../../components';
 import { SWITCHED_PROTECTIONS, WEBRTC_POLICIES } from '../../core/privacy/protections';
 import type { Settings } from '../../core/settings';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import { useAppSelector, useAttempt } from '../../hooks/useStore';
-import { Footnote } from './Footnote';
-import { SwitchRow } from './SwitchRow';
 import { SETTING_ICONS } from './wording';
 
 /** The protections that hold on every site without an exception. */

@@ -41,7 +41,7 @@ export function ScriptDialog({ details, onAnswer }: PromptProps<'dialog'>): Reac
             actions={canSilence ? [yes, ...no, silence] : [...no, yes]}
             onClose={() => onAnswer(null)}>
             {/* A long message must not push the way out off the screen. */}
-            <ScrollView nestedScrollEnabled style={styles.message}>
+            <ScrollView tabIndex={0} nestedScrollEnabled style={styles.message}>
                 <Text selectable tone="muted">
                     {words.message}
                 </Text>

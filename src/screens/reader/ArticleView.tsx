@@ -112,6 +112,7 @@ export function ArticleView({ article, tabId, incognito, startsAloud }: ArticleV
                 <SurroundingsContext value={surroundings}>
                     <FlashList
                         ref={list}
+                        tabIndex={0}
                         data={article.blocks}
                         extraData={current}
                         getItemType={block => block.kind}

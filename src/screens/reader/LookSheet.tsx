@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Row, Segments, Sheet } from '../../components';
+import { Card, Row, Segments, Sheet, Stepper } from '../../components';
 import { READER_FACES, READER_SIZES, READER_THEMES } from '../../core/reader/settings';
 import { useSetting } from '../../hooks/useSetting';
-import { Stepper } from '../downloads/Stepper';
 
 interface LookSheetProps {
     onClose(): void;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row, Rows, Section, Switch, Text } from '../../components';
+import { Footnote, Row, Rows, Section, Switch } from '../../components';
 import { FILE_LIMIT_MB } from '../../core/sync/file';
 import { CATEGORIES } from '../../core/sync/records';
 import { useSetting } from '../../hooks/useSetting';
@@ -41,9 +41,7 @@ export function CategorySection(): ReactElement {
                     );
                 })}
             </Rows>
-            <Text size="small" tone="muted">
-                {t('sync.staysHere')}
-            </Text>
+            <Footnote>{t('sync.staysHere')}</Footnote>
         </Section>
     );
 }

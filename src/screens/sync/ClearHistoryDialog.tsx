@@ -33,10 +33,10 @@ export function ClearHistoryDialog(props: ClearHistoryDialogProps): ReactElement
             title={question.title}
             message={`${question.message} ${t('sync.clear.question')}`}
             onClose={question.onClose}
+            cancellable
             actions={[
                 { label: t('sync.clear.device'), kind: 'destructive', onPress: () => confirm('device') },
                 { label: t('sync.clear.everywhere'), kind: 'destructive', onPress: () => confirm('everywhere') },
-                { label: t('common.cancel'), kind: 'outlined', onPress: question.onClose },
             ]}
         />
     );

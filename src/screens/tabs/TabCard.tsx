@@ -46,8 +46,9 @@ export function TabCard({ tab, onOptions }: TabCardProps): ReactElement {
         <View>
             <Draggable tab={tab} onHold={onOptions}>
                 <Touchable
+                    role="radio"
                     label={name}
-                    aria-selected={isActive}
+                    aria-checked={isActive}
                     onPress={() => dispatch(showTab(tab.id))}
                     // A press that has become long does not end as a tap, so a card that is lifted does not open.
                     delayLongPress={LIFT_AFTER_MS - 80}

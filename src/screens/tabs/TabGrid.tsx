@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useMemo, useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components';
 import { useTheme } from '../../context/ThemeContext';
-import { gridLines } from '../../core/tabs/grid';
+import { type GridLine, gridLines } from '../../core/tabs/grid';
 import type { Tab, TabGroup } from '../../core/tabs/tab';
 import { useAppSelector } from '../../hooks/useStore';
 import { DragArea } from './drag/DragArea';
@@ -24,16 +24,28 @@ const NO_ANCHORING = { disabled: true };
 function Lines({ tabs, groups, columns, onOpen }: TabGridProps & { columns: number }): ReactElement {
     const activeId = useAppSelector(state => state.tabs.activeId);
     const lines = useMemo(() => gridLines(tabs, groups, columns), [tabs, groups, columns]);
-    const [firstActive] = useState(() =>
-        lines.findIndex(line => line.kind === 'cards' && line.tabs.some(tab => tab.id === activeId)),
-    );
+    const list = useRef<FlashListRef<GridLine>>(null);
+    const activeLine = lines.findIndex(line => line.kind === 'cards' && line.tabs.some(tab => tab.id === activeId));
+    const topLine = Math.max(0, activeLine - 1);
+    const [firstTopLine] = useState(topLine);
+    const shownColumns = useRef(columns);
+
+    // When the phone turns, the old scroll offset would show quite other tabs.
+    useEffect(() => {
+        if (shownColumns.current !== columns) {
+            shownColumns.current = columns;
+            void list.current?.scrollToIndex({ index: topLine, animated: false });
+        }
+    }, [columns, topLine]);
+
     return (
         <FlashList
+            ref={list}
             data={lines}
             keyExtractor={line => line.key}
             getItemType={line => line.kind}
             renderItem={({ item }) => <GridRow line={item} columns={columns} onOpen={onOpen} />}
-            initialScrollIndex={firstActive > 1 ? firstActive - 1 : undefined}
+            initialScrollIndex={firstTopLine || undefined}
             maintainVisibleContentPosition={NO_ANCHORING}
             showsVerticalScrollIndicator={false}
             contentContainerStyle={styles.content}

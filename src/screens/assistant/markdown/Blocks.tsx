@@ -38,7 +38,7 @@ function CodeBlock({ block }: BlockProps<'code-block'>): ReactElement {
                     onPress={() => attempt(copyText(code))}
                 />
             </View>
-            <ScrollView horizontal contentContainerStyle={styles.code}>
+            <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.code}>
                 <Text size="small" face="code" selectable>
                     {code}
                 </Text>
@@ -51,7 +51,7 @@ function Table({ block }: BlockProps<'table'>): ReactElement {
     const { border } = useTheme();
     return (
         <Card style={styles.box}>
-            <ScrollView horizontal contentContainerStyle={styles.table}>
+            <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.table}>
                 {[block.head, ...block.body.rows].map((row, i) => (
                     <View key={i} style={[styles.row, i > 0 && styles.rule, { borderColor: border }]}>
                         {row.cells.map(({ align, children }, j) => (

@@ -2,7 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import uuid from 'react-native-uuid';
-import { Button, ConfirmDialog, Field, IconButton, Screen, Text, UnsavedGuard } from '../../../components';
+import { Button, ConfirmDialog, Field, Footnote, IconButton, Screen, UnsavedGuard } from '../../../components';
 import { isBuiltIn, PROMPT_LIMIT, type SystemPrompt } from '../../../core/assistant/prompts';
 import { useEnvironment } from '../../../hooks/useEnvironment';
 import { useAttempt } from '../../../hooks/useStore';
@@ -55,9 +55,7 @@ export function PromptScreen({ route }: NativeStackScreenProps<Routes, 'Prompt'>
                 error={showsErrors && systemText.trim() === '' ? t('assistant.prompts.noText') : null}
                 onChangeText={text => setTyped({ ...typed, systemText: text })}
             />
-            <Text size="small" tone="muted">
-                {t('assistant.prompts.textHint')}
-            </Text>
+            <Footnote>{t('assistant.prompts.textHint')}</Footnote>
             {id !== '' && <Button kind="destructive" label={t('common.delete')} onPress={() => setDeleting(true)} />}
             {isDeleting && (
                 <ConfirmDialog

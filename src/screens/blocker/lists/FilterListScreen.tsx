@@ -2,7 +2,18 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import dayjs from 'dayjs';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, ConfirmDialog, IconButton, Row, Rows, Screen, Section, Text } from '../../../components';
+import {
+    Button,
+    Card,
+    ConfirmDialog,
+    Footnote,
+    IconButton,
+    Row,
+    Rows,
+    Screen,
+    Section,
+    Text,
+} from '../../../components';
 import { catalogueEntryAt } from '../../../constants/listCatalogue';
 import { displayUrl } from '../../../core/address/display';
 import { type SkippedRule, STARTER_LIST_ID } from '../../../core/filters/list';
@@ -73,7 +84,6 @@ export function FilterListScreen({
                         lines={4}
                         trailing={
                             <IconButton
-                                kind="plain"
                                 icon="share"
                                 label={t('common.share')}
                                 onPress={() => attempt(() => services.sharing.share(displayUrl(list.sourceUrl)))}
@@ -106,9 +116,7 @@ export function FilterListScreen({
                     )}
                 </Rows>
             </Section>
-            <Text size="small" tone="muted">
-                {t('blocker.list.schedule')}
-            </Text>
+            <Footnote>{t('blocker.list.schedule')}</Footnote>
             <Button kind="destructive" label={t('blocker.list.remove')} onPress={() => setDialog({ kind: 'remove' })} />
             {dialog?.kind === 'skipped' && <SkippedSheet rules={dialog.rules} onClose={close} />}
             {dialog?.kind === 'remove' && (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Button, IconButton, Row, Text } from '../../../components';
+import { Button, IconButton, Row, RowButton, Text } from '../../../components';
 import { useSystemBack } from '../../../context/DeviceContext';
 import { useTheme } from '../../../context/ThemeContext';
 import { useEnvironment } from '../../../hooks/useEnvironment';
@@ -33,17 +33,9 @@ export function PickerBar(): ReactElement {
                     iconTone="accent"
                     title={t('picker.title')}
                     detail={t(picked ? 'picker.pickedHint' : 'picker.hint')}
-                    trailing={
-                        <IconButton
-                            kind="plain"
-                            icon="close"
-                            tone="muted"
-                            label={t('common.cancel')}
-                            onPress={cancel}
-                        />
-                    }
+                    trailing={<RowButton icon="close" label={t('common.cancel')} onPress={cancel} />}
                 />
-                <ScrollView horizontal style={[styles.rule, { backgroundColor: raised }]}>
+                <ScrollView horizontal tabIndex={0} style={[styles.rule, { backgroundColor: raised }]}>
                     <Text
                         size="small"
                         face="code"

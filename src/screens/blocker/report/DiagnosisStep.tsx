@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Button, IconButton, Row, Text } from '../../../components';
+import { Button, Row, RowButton, Text } from '../../../components';
 import { useTheme } from '../../../context/ThemeContext';
 import { useEnvironment } from '../../../hooks/useEnvironment';
 import { useAppSelector, useAttempt } from '../../../hooks/useStore';
@@ -33,15 +33,7 @@ function Panel({ children, ...texts }: PanelProps): ReactElement {
                 icon="repair"
                 iconTone="accent"
                 lines={3}
-                trailing={
-                    <IconButton
-                        kind="plain"
-                        icon="close"
-                        tone="muted"
-                        label={t('blocker.repair.stop')}
-                        onPress={stop}
-                    />
-                }
+                trailing={<RowButton icon="close" label={t('blocker.repair.stop')} onPress={stop} />}
             />
             <View style={styles.content}>{children}</View>
         </ScrollView>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Row, Rows, Section, Sheet, Switch, Text } from '../../../components';
+import { Card, Footnote, Row, Rows, Section, Sheet, Switch } from '../../../components';
 import { displayOrigin } from '../../../core/address/display';
 import { useEnvironment } from '../../../hooks/useEnvironment';
 import { useAppSelector, useAttempt } from '../../../hooks/useStore';
@@ -38,11 +38,7 @@ function BlockedHosts({ onShowAll }: { onShowAll(): void }): ReactElement {
                     <Row title={t('blocker.report.nothing')} detail={t('blocker.report.nothingHint')} />
                 )}
             </Rows>
-            {capabilities.blocking === 'ruleLists' && (
-                <Text size="small" tone="muted">
-                    {t('blocker.report.estimated')}
-                </Text>
-            )}
+            {capabilities.blocking === 'ruleLists' && <Footnote>{t('blocker.report.estimated')}</Footnote>}
         </Section>
     );
 }

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyCard, IconButton, LongList, Row, Screen, TextDialog } from '../../../components';
+import { EmptyCard, IconButton, LongList, Row, RowButton, Screen, TextDialog } from '../../../components';
 import { displayOrigin } from '../../../core/address/display';
 import { typedAddress } from '../../../core/address/input';
 import { isWebUrl } from '../../../core/address/url';
@@ -30,15 +30,7 @@ export function AllowedSitesScreen(): ReactElement {
                 icon="shieldOff"
                 title={site}
                 detail={origin}
-                trailing={
-                    <IconButton
-                        kind="plain"
-                        icon="delete"
-                        tone="muted"
-                        label={t('blocker.allowed.remove', { site })}
-                        onPress={remove}
-                    />
-                }
+                trailing={<RowButton icon="delete" label={t('blocker.allowed.remove', { site })} onPress={remove} />}
             />
         );
     }

@@ -2,7 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Button, Screen, Section } from '../../../components';
+import { Button, Footnote, Screen, Section } from '../../../components';
 import { readableHost } from '../../../core/address/display';
 import { type ClearReach, startOfRange, type TimeRange } from '../../../core/library/history';
 import { type DataKind, RECORD_KINDS, SITE_DATA_KINDS } from '../../../core/privacy/dataKinds';
@@ -12,7 +12,6 @@ import { clearData, endsPages } from '../../../store/privacy/clearData';
 import { SPACE } from '../../../theme/tokens';
 import type { Routes } from '../../routes';
 import { ClearHistoryDialog } from '../../sync/ClearHistoryDialog';
-import { Footnote } from '../Footnote';
 import { KindRows } from './KindRows';
 import { ScopeRows } from './ScopeRows';
 

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, Section } from '../../../components';
+import { Footnote, Screen, Section } from '../../../components';
 import { RECORD_KINDS, SITE_DATA_KINDS } from '../../../core/privacy/dataKinds';
 import { useSetting } from '../../../hooks/useSetting';
-import { Footnote } from '../Footnote';
 import { KindRows } from './KindRows';
 
 /** The kinds of data that do not outlive a run of the app. */

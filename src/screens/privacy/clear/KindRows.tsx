@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Rows } from '../../../components';
+import { Rows, SwitchRow } from '../../../components';
 import type { IconName } from '../../../constants/icons';
 import type { DataKind } from '../../../core/privacy/dataKinds';
-import { SwitchRow } from '../SwitchRow';
 
 interface KindRowsProps {
     offered: readonly DataKind[];

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Rows } from '../../../components';
+import { Rows, SwitchRow } from '../../../components';
 import { isSwitchedOn, PROTECTIONS } from '../../../core/privacy/protections';
 import { useEnvironment } from '../../../hooks/useEnvironment';
 import { useAppSelector } from '../../../hooks/useStore';
-import { SwitchRow } from '../SwitchRow';
 import { nameOfSetting, SETTING_ICONS } from '../wording';
 import type { EditedSite } from './useSite';
 

@@ -14,7 +14,7 @@ export function Code({ block }: CodeProps): ReactElement {
     const { fontSize, lineHeight } = useReadingFont(0.75);
     return (
         <Card style={styles.card}>
-            <ScrollView horizontal contentContainerStyle={styles.lines}>
+            <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.lines}>
                 <Text selectable face="code" style={{ fontSize, lineHeight }}>
                     {plainText(block.spans)}
                 </Text>

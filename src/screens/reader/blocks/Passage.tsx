@@ -16,7 +16,9 @@ export const MARK_MARGIN = SPACE.small;
 export function Passage({ isCurrent, children }: PassageProps): ReactElement {
     const { accent } = useTheme();
     return (
-        <View aria-selected={isCurrent} style={[styles.passage, isCurrent && { backgroundColor: tint(accent) }]}>
+        <View
+            testID={isCurrent ? 'spoken' : undefined}
+            style={[styles.passage, isCurrent && { backgroundColor: tint(accent) }]}>
             {children}
         </View>
     );

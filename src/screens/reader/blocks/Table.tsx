@@ -31,7 +31,7 @@ export function Table({ block }: TableProps): ReactElement {
     const widths = columnEms(block).map(ems => ems * fontSize + 2 * SPACE.small);
     return (
         <Card style={styles.card}>
-            <ScrollView horizontal contentContainerStyle={styles.grown}>
+            <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.grown}>
                 <View role="table" style={styles.grown}>
                     {block.rows.map((row, index) => (
                         <View

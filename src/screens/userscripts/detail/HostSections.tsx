@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, IconButton, Row, Rows, Section, Text } from '../../../components';
+import { Card, Row, RowButton, Rows, Section, Text } from '../../../components';
 import { ANY_HOST, type ScriptHost } from '../../../core/userscripts/hosts';
 import { useEnvironment } from '../../../hooks/useEnvironment';
 import { useAppSelector, useAttempt } from '../../../hooks/useStore';
@@ -19,10 +19,8 @@ function RulingRow({ scriptId, host, ruling }: ScriptHost): ReactElement {
             title={title}
             detail={t(isAllowed ? 'userscripts.detail.allowed' : 'userscripts.detail.blocked')}
             trailing={
-                <IconButton
+                <RowButton
                     icon="close"
-                    kind="plain"
-                    tone="muted"
                     label={t(isAllowed ? 'userscripts.detail.revoke' : 'userscripts.detail.unblock', { host: title })}
                     onPress={() => attempt(() => hosts.rule(scriptId, host, false, null))}
                 />

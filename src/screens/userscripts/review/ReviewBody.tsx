@@ -1,6 +1,6 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Row, Rows, Section, Text } from '../../../components';
+import { Button, Footnote, Row, Rows, Section, Text } from '../../../components';
 import { changesBetween, linesOf, marked } from '../../../core/userscripts/changes';
 import { addedReach, reachOf } from '../../../core/userscripts/reach';
 import type { Draft } from '../../../core/userscripts/script';
@@ -43,9 +43,7 @@ export function FirstVersion({ draft }: DraftProps): ReactElement {
             <Section title={t('userscripts.review.may')}>
                 <ReachRows reach={reachOf(draft)} />
             </Section>
-            <Text size="small" tone="muted">
-                {t('userscripts.review.trust')}
-            </Text>
+            <Footnote>{t('userscripts.review.trust')}</Footnote>
             {lines ? (
                 <CodeLines lines={lines} />
             ) : (

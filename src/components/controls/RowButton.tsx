@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { IconButton } from '../../components';
 import type { IconName } from '../../constants/icons';
+import { IconButton } from './IconButton';
 
 interface RowButtonProps {
     icon: IconName;

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton, Text } from '../../components';
+import { Text } from '../display/Text';
+import { IconButton } from './IconButton';
 
 interface StepperProps {
     label: string;
@@ -33,8 +34,8 @@ export function Stepper({
     return (
         <View style={styles.stepper}>
             <IconButton
-                icon="minus"
-                label={t('downloads.less', { name })}
+                icon="remove"
+                label={t('common.lower', { name })}
                 disabled={value <= least}
                 onPress={() => move(-step)}
             />
@@ -43,7 +44,7 @@ export function Stepper({
             </Text>
             <IconButton
                 icon="add"
-                label={t('downloads.more', { name })}
+                label={t('common.raise', { name })}
                 disabled={value >= most}
                 onPress={() => move(step)}
             />
@@ -53,5 +54,5 @@ export function Stepper({
 
 const styles = StyleSheet.create({
     stepper: { flexDirection: 'row', alignItems: 'center' },
-    value: { minWidth: 46 },
+    value: { minWidth: 48 },
 });

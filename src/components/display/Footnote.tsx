@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Text } from '../../components';
+import { Text } from './Text';
 
 interface FootnoteProps {
     children: string;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Row, Switch } from '../../components';
 import type { IconName } from '../../constants/icons';
+import { Switch } from '../controls/Switch';
+import { Row } from './Row';
 
 interface SwitchRowProps {
     icon: IconName;
