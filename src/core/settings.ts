@@ -11,7 +11,6 @@ export const ACCENTS = ['teal', 'blue', 'violet', 'rose', 'orange', 'slate'] as 
 /** In percent. */
 export const TEXT_ZOOMS = [70, 80, 90, 100, 110, 125, 150, 175, 200];
 
-export type ThemeMode = (typeof THEME_MODES)[number];
 export type Accent = (typeof ACCENTS)[number];
 
 export const SearchTemplate = v.pipe(v.string(), v.regex(/^https?:\/\/[^\s/?#%]+[/?#]\S*%s/i));

@@ -1,9 +1,5 @@
 const REGEX_FORM = /^\/(.+)\/([gimsu]*)$/;
 
-export function isRegexForm(pattern: string): boolean {
-    return REGEX_FORM.test(pattern);
-}
-
 /** Reads `/regex/flags`, or plain text to be found anywhere or, if `whole`, alone. Throws on a bad regex. */
 export function toRegExp(pattern: string, { whole = false, flags = '' } = {}): RegExp {
     const regex = REGEX_FORM.exec(pattern);
