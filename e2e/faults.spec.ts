@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { damageTable, fillDisk, freeDisk } from '../dev/host/diskFaults';
-import { expect, test } from './support/test';
+import { expect, serve, test } from './support/test';
 
 /** The running app's own connection to its data. */
 function databaseOf(phone) {
@@ -85,4 +85,55 @@ test('damaged data is never replaced unasked, whether the damage shows at the st
     const setAside = readdirSync(folder).filter(name => name.startsWith('winnow-damaged-'));
     expect(setAside.map(name => readFileSync(join(folder, name)).equals(damaged))).toEqual([true]);
     takeErrors(phone, /malformed|not a database/);
+});
+
+const FLOOD = `<script>
+    const mega = 'Long '.repeat(200_000);
+    const times = (length, act) => Array.from({ length }, act).length;
+    let count = 0;
+    const send = (method, payload) =>
+        winnowBridge.postMessage(JSON.stringify({ channel: 'c' + ++count, id: 1, method, payload }));
+    const floods = {
+        messages: () => times(5, () => [send('page.icon', location.origin + '/' + count), send('listen', null)]),
+        history: () => history.pushState(null, '', '/' + ++count),
+        titles: () => (document.title = 'Title ' + ++count),
+        downloads: () =>
+            times(5, () => Object.assign(document.createElement('a'), { download: 'a', href: 'data:,' + ++count }).click()),
+        dialogs: () => prompt(mega, mega),
+    };
+    const timers = {};
+    const begin = name => (timers[name] = setInterval(floods[name], name === 'dialogs' ? 500 : 50));
+    const end = name => clearInterval(timers[name]);
+
+    document.title = mega;
+    history.replaceState(null, '', '#' + mega.replaceAll(' ', '-'));
+    send('page.icon', mega.repeat(5));
+    times(250, floods.messages);
+    ['messages', 'history', 'titles', 'downloads'].forEach(begin);
+</script>`;
+
+test('the app stays usable under a page that floods it in every way', async ({ phone, sites }) => {
+    test.slow();
+    await phone.enter(serve(sites, 'flood', { '/': FLOOD, '/popup': 'Pop-up' }));
+    // The page's offers wait their turn behind its own thousands of messages. Taps get no such patience.
+    await expect(phone.text('Download file (1 of 20)')).toBeVisible({ timeout: 90_000 });
+    await phone.tap('Cancel all', 'Menu', 'Downloads');
+    await expect(phone.text('No downloads yet')).toBeVisible();
+    await phone.tap('Back');
+
+    await Promise.all([
+        phone.page.evaluate('end("downloads"); times(8, () => open("/popup"))'),
+        phone.tap('Menu', 'Settings', 'Back'),
+    ]);
+    await expect(phone.control('Tabs')).toHaveText('1');
+    await phone.page.evaluate('begin("dialogs")');
+    await phone.tap('Cancel', 'Silence this site');
+
+    await phone.page.evaluate('["dialogs", "titles"].forEach(end); document.title = "Last " + mega; null');
+    await expect
+        .poll(() => databaseOf(phone).query('SELECT title FROM tabs'))
+        .toEqual([{ title: `Last ${'Long '.repeat(59)}` }]);
+
+    await phone.visit('news.localhost');
+    await phone.page.expectShown('.banner').toBe(0);
 });
