@@ -24,15 +24,10 @@ export function BackupDialog({ file, confirmLabel, onConfirm, onClose, ...texts 
         <Dialog
             {...texts}
             onClose={onClose}
-<<<<<<< Updated upstream
+            cancellable
             actions={[
-                { label: t('common.cancel'), kind: 'outlined', onPress: onClose },
                 { label: confirmLabel, disabled: chosen.length === 0, onPress: () => onConfirm(chosen).then(onClose) },
             ]}>
-=======
-            cancellable
-            actions={[{ label: confirmLabel, disabled: chosen.length === 0, onPress: confirm }]}>
->>>>>>> Stashed changes
             <Rows>
                 {offered.map(category => (
                     <Row
