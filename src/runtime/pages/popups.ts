@@ -22,6 +22,8 @@ interface Events {
 
 /** A pop-up that names no address within this time is one that its opener means to fill in. */
 const BLANK_AFTER_MS = 400;
+/** Nobody waits for one that is to stay shut, and without its address it cannot be offered. */
+const WITHHELD_BLANK_AFTER_MS = 4000;
 const UNJUDGED_LIMIT = 2;
 
 /** Android does not say where a pop-up leads. So each starts out of sight, and is judged on its first address. */
@@ -39,7 +41,8 @@ export class Popups {
     ) {
         port.answer('popup', ({ tabId, popupId, hasGesture }) => {
             const opener = pages.get(tabId);
-            if (!opener || this.unjudged.size >= UNJUDGED_LIMIT) {
+            const alike = Array.from(this.unjudged).filter(({ opening }) => opening?.hasGesture === hasGesture);
+            if (!opener || alike.length >= UNJUDGED_LIMIT) {
                 return { allow: false };
             }
             const opening = { popupId, hasGesture, openerId: tabId, openerUrl: opener.current.url };
@@ -48,7 +51,10 @@ export class Popups {
         });
         port.on('attached', ({ tabId }) => {
             const page = pages.get(tabId);
-            return page?.opening && scheduler.after(BLANK_AFTER_MS, () => this.judge(page, BLANK_URL));
+            if (page?.opening) {
+                const wait = this.isAllowed(page, page.opening) ? BLANK_AFTER_MS : WITHHELD_BLANK_AFTER_MS;
+                scheduler.after(wait, () => this.judge(page, BLANK_URL));
+            }
         });
         pages.events.on('released', page => this.unjudged.delete(page));
         navigator.addRule(({ page, url }) => (this.judge(page, url) ? null : { action: 'refuse' }));
@@ -62,15 +68,19 @@ export class Popups {
         this.vetoes.push(veto);
     }
 
+    private isAllowed({ incognito }: LivePage, { openerUrl, hasGesture }: Opening): boolean {
+        const choice = this.sites.of(originOf(openerUrl), incognito).popups;
+        return choice === 'allow' || (choice === 'ask' && hasGesture);
+    }
+
     /** Whether the page may go on. */
     private judge(page: LivePage, url: string): boolean {
         const { opening } = page;
         if (!opening || !this.unjudged.delete(page)) {
             return true;
         }
-        const choice = this.sites.of(originOf(opening.openerUrl), page.incognito).popups;
         const isVetoed = this.vetoes.some(veto => veto(page, opening, url));
-        if (!isVetoed && (choice === 'allow' || (choice === 'ask' && opening.hasGesture))) {
+        if (!isVetoed && this.isAllowed(page, opening)) {
             this.events.emit('admitted', page, opening, url);
             return true;
         }
