@@ -35,7 +35,7 @@ export function LockScreen(): ReactElement {
     });
 
     return (
-        <View aria-modal style={StyleSheet.absoluteFill}>
+        <View role="dialog" aria-modal aria-label={t('lock.locked')} style={StyleSheet.absoluteFill}>
             {/* An incognito tab behind the lock has set the bar to its own colours. */}
             <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
             {isResetting ? (
