@@ -42,7 +42,10 @@ test('a long press on a link or an image opens its sheet, and a page can be shar
     await phone.page.expect('document.title').toBe('Click withheld: true');
     await phone.press('System Back');
 
+    // A new document has its `contextmenu` again.
+    await phone.reload();
     await phone.page.longPress('#plain');
+    await expect(phone.control('Open image in new tab')).toBeVisible();
     await expect(phone.control('Copy link')).toHaveCount(0);
     await phone.tap('Open image in new tab');
     await phone.page.expect('location.href').toBe('http://office.localhost/flag.svg?plain');
