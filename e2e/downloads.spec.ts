@@ -231,6 +231,65 @@ test('a long press saves an image, or a link, whose expired address can be repla
     await expect(phone.text('No downloads yet')).toBeVisible();
 });
 
+test('a form’s file is never fetched by GET, and the form is sent again only with consent', async ({
+    phone,
+    sites,
+}) => {
+    const attachment = { 'Content-Type': 'text/csv', 'Content-Disposition': 'attachment; filename=statement.csv' };
+    const form = `<meta name="viewport" content="width=device-width"><style>button, a { display: block; margin: 12px }</style>
+        <form method="POST" action="/export"><input type="hidden" name="action" value="March">
+            <button id="top">Here</button>
+            <button id="moved" formaction="/moved">Moved</button>
+            <button id="framed" formtarget="sink" formaction="/export?framed">Framed</button>
+            <button id="blank" formtarget="_blank">New tab</button>
+            <button id="once" formaction="/once">Once</button>
+            <button id="prepared" formaction="/prepare">Prepared</button>
+        </form>
+        <form id="hidden" method="post" action="/export?scripted" target="sink"><input type="hidden" name="action" value="March"></form>
+        <button id="scripted" onclick="document.forms.hidden.submit()">Scripted</button>
+        <a href="/export">Everything</a><iframe name="sink" hidden></iframe>`;
+    let tickets = 1;
+    sites.add('bank', site => {
+        site.get('/', c => c.html(form));
+        site.post('/once', c => (tickets-- > 0 ? c.body('March', 200, attachment) : c.html('This form has expired')));
+        site.post('/moved', c => c.redirect('/export?moved', 307));
+        site.post('/prepare', c => c.redirect('/export?month=March', 303));
+        site.post('/export', async c => c.body((await c.req.parseBody()).action, 200, attachment));
+        site.get('/export', c => c.body(c.req.query('month') ?? 'Every month', 200, attachment));
+    });
+    await phone.visit('bank.localhost');
+    const posts = () => sites.log.filter(({ method }) => method === 'POST').length;
+    const saved = {};
+    async function save(content: string) {
+        const count = Object.keys(saved).length;
+        saved[count ? `statement (${count}).csv` : 'statement.csv'] = sha256(content);
+        await phone.tap('Download');
+        await expectSaved(phone).toEqual(saved);
+    }
+
+    await phone.page.tap('#top');
+    await expect(phone.text('Send the form again?')).toBeVisible();
+    await phone.photograph('download-form');
+    await phone.tap('Cancel');
+    await phone.page.tap('#once');
+    await expect(phone.control('Send again')).toBeVisible();
+    expect(posts()).toBe(2);
+    await phone.tap('Send again');
+    await expect(phone.text('Not saved.')).toBeVisible();
+
+    for (const id of ['top', 'moved', 'framed', 'scripted', 'blank']) {
+        await phone.page.tap(`#${id}`);
+        await phone.tap('Send again');
+        await save('March');
+    }
+    expect(sites.log.filter(({ url, method }) => url.includes('/export') && method !== 'POST')).toEqual([]);
+
+    await phone.page.tap('#prepared');
+    await save('March');
+    await phone.page.tap('a');
+    await save('Every month');
+});
+
 test('one tap ends a flood of downloads, and nothing is saved', async ({ phone, sites }) => {
     const flood = `<script>
         let count = 0;

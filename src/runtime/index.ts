@@ -38,8 +38,8 @@ import { Userscripts } from './userscripts';
 export interface Runtime extends Downloading {
     /** Loads all that the first page depends on. No page may load before it has finished. */
     start(): Promise<void>;
-    /** Begins what can wait until the first screen shows. */
-    catchUp(): Promise<void>;
+    /** Begins what can wait until the first screen shows. Each job succeeds or fails by itself. */
+    catchUp(): Promise<unknown>[];
     activity: Activity;
     assistant: Assistant;
     blocker: Blocker;
@@ -94,7 +94,7 @@ export function createRuntime(services: Services, storage: Storage, defaults: De
         return page && request.isMainFrame ? web.navigator.judgeDocument(page, request) : blocker.judge(request, page);
     });
     const assistant = createAssistant(services, storage.assistant, web.pages);
-    const downloading = createDownloading(services, storage, web, settings, sites);
+    const downloading = createDownloading(services, storage, web, prompts, settings, sites);
     const userscripts = new Userscripts({ services, storage, web, prompts, downloads: downloading.downloads });
     const sync = new Sync(storage, { settings, sites, customRules, lists, userscripts }, services);
 
@@ -111,16 +111,14 @@ export function createRuntime(services: Services, storage: Storage, defaults: De
                 web.port.commands.wipeProfiles(),
             ]);
         },
-        async catchUp() {
-            await Promise.all([
-                assistant.load(),
-                downloading.downloads.load(),
-                blocker.settled(),
-                keepListsFresh(lists, settings, services),
-                userscripts.keepChecking(),
-                sync.start(),
-            ]);
-        },
+        catchUp: () => [
+            assistant.load(),
+            downloading.downloads.load(),
+            blocker.settled(),
+            keepListsFresh(lists, settings, services),
+            userscripts.keepChecking(),
+            sync.start(),
+        ],
         activity: new Activity(web),
         assistant,
         blocker,

@@ -5,6 +5,7 @@ import { Watched } from './watched';
 /** Each thing that the user can be asked on a page's behalf, and the form of the answer. */
 export interface PromptKinds extends PageToolPrompts {
     permission: [{ origin: string; permissions: PagePermission[] }, 'once' | 'always' | 'block'];
+    resendForm: [{ name: string; origin: string }, 'send'];
     scriptHost: [{ name: string; host: string; offersAll: boolean }, 'once' | 'always' | 'all' | 'block'];
     subscribe: [{ sourceUrl: string }, never];
     systemDenied: [{ permissions: PagePermission[] }, 'openSettings'];

@@ -102,6 +102,12 @@ export const downloads = {
     failed: '{{name}} failed. {{reason}}.',
     abandoned_one: 'An unfinished incognito download was cancelled.',
     abandoned_other: '{{count}} unfinished incognito downloads were cancelled.',
+    form: {
+        question: 'Send the form again?',
+        hint: 'To save {{name}}, the form has to go to {{site}} a second time. If it placed an order or made a payment, that could be repeated.',
+        send: 'Send again',
+        lost: 'Not saved. This form’s file could not be fetched a second time.',
+    },
     silenced: 'This page may offer no more downloads until you reload it.',
     incognitoFile: 'Incognito download',
     andMore: '{{name}} and {{count}} more',

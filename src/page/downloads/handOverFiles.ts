@@ -1,6 +1,7 @@
 import { type FileLink, PAGE_FILE_EVENT, PIECE_BYTES } from '../../core/downloads/pageFiles';
 import type { Frame } from '../frame';
 import { overhear } from '../overhear';
+import { reportForms } from './reportForms';
 
 /** Pages revoke an address as soon as they have used it, which is before the app can ask for its file. */
 const KEPT_AFTER_REVOKING_MS = 3000;
@@ -22,15 +23,20 @@ function base64Of(piece: Blob): Promise<string> {
 }
 
 /** Gives the app what a web view leaves out: a link's `download` attribute, and the files that a page makes itself. */
-export function handOverFiles({ bridge }: Frame): void {
+export function handOverFiles(frame: Frame): void {
+    const { bridge } = frame;
     const blobs = new Map<string, Blob>();
     const underWay = new Set<string>();
     let lastId = 0;
 
     async function send({ url, name }: FileLink): Promise<void> {
-        const id = ++lastId;
         // A worker's blobs are not in the map.
         const blob = url.startsWith('data:') ? blobOfData(url) : (blobs.get(url) ?? (await (await fetch(url)).blob()));
+        await handOver(blob, name);
+    }
+
+    async function handOver(blob: Blob, name: string): Promise<void> {
+        const id = ++lastId;
         const { size, type } = blob;
         let isWanted = await bridge.call('download.file', { id, size, type, name: name || (blob as File).name || '' });
         for (let start = 0; isWanted; start += PIECE_BYTES) {
@@ -69,5 +75,6 @@ export function handOverFiles({ bridge }: Frame): void {
         'dispatchEvent',
         (link: Node, event: Event) => link.isConnected || event.type !== 'click' || noteClick(link, event),
     );
+    reportForms(frame, handOver);
     document.addEventListener(PAGE_FILE_EVENT, event => setTimeout(offer, 0, (event as CustomEvent).detail));
 }

@@ -3,6 +3,7 @@ import type { Services } from '../../services';
 import type { Storage } from '../../storage';
 import type { Web } from '../pages';
 import { asTab } from '../pages/asTab';
+import type { Prompts } from '../prompts';
 import type { LiveSettings } from '../settings';
 import type { Sites } from '../sites';
 import { Downloads } from './downloads';
@@ -17,6 +18,7 @@ export function createDownloading(
     services: Services,
     storage: Storage,
     web: Web,
+    prompts: Prompts,
     settings: LiveSettings,
     sites: Sites,
 ): Downloading {
@@ -28,5 +30,5 @@ export function createDownloading(
         }),
     );
     web.pages.events.on('incognitoEnded', () => downloads.forgetIncognito());
-    return { downloads, downloadOffers: new DownloadOffers(web, downloads, services) };
+    return { downloads, downloadOffers: new DownloadOffers(web, downloads, prompts, services) };
 }

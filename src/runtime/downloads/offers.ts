@@ -11,8 +11,10 @@ import type { WebViewEvents } from '../../services/webViewClient';
 import type { Web } from '../pages';
 import type { Sender } from '../pages/bridge';
 import type { LivePage, Visit } from '../pages/livePage';
+import type { Prompts } from '../prompts';
 import { Watched } from '../watched';
 import type { Downloads } from './downloads';
+import { FormPosts } from './formPosts';
 import { lackOfSpace } from './job';
 import { PageFile } from './pageFile';
 
@@ -39,6 +41,8 @@ export interface Choices {
 interface Events {
     /** A page's offers were turned down so often that it gets to make no more. */
     silenced: () => void;
+    /** A file came in answer to a form post, and could not be had again. */
+    formLost: () => void;
 }
 
 const MOST_PER_TAB = 20;
@@ -66,17 +70,21 @@ export class DownloadOffers {
     private readonly refusals = new WeakMap<Visit, number>();
     private readonly filesByOffer = new Map<number, PageFile>();
     private readonly filesBySender = new Map<string, PageFile>();
+    private readonly formPosts: FormPosts;
     private lastId = 0;
 
     constructor(
         private readonly web: Web,
         private readonly downloads: Downloads,
+        prompts: Prompts,
         private readonly services: Pick<Services, 'files' | 'scheduler'>,
     ) {
         const { port, bridge, pages } = web;
+        this.formPosts = new FormPosts(web, prompts, () => this.events.emit('formLost'));
         port.on('download', event => this.takeResponse(event));
         bridge.handle('download.link', Link, (link, { page }) => {
             this.lastLinks.set(page, link);
+            this.formPosts.noteGet(page, link.url);
         });
         bridge.handle('download.file', Announcement, (file, sender) => this.takePageFile(file, sender));
         bridge.handle('download.piece', Piece, ({ id, base64 }, sender) =>
@@ -173,13 +181,8 @@ export class DownloadOffers {
         );
     }
 
-    private async takeResponse({
-        tabId,
-        url,
-        contentDisposition,
-        mimeType,
-        size,
-    }: WebViewEvents['download']): Promise<void> {
+    private async takeResponse(download: WebViewEvents['download']): Promise<void> {
+        const { tabId, url, contentDisposition, mimeType, size } = download;
         const { pages } = this.web;
         const own = pages.get(tabId);
         const opener = own?.opening && own.current.url === BLANK_URL ? pages.get(own.opening.openerId) : undefined;
@@ -188,12 +191,12 @@ export class DownloadOffers {
             // It was opened for this link, and has nothing to show.
             this.web.popups.dismiss(own);
         }
-        if (!page || !this.mayOffer(page)) {
+        if (!own || !page || !this.mayOffer(page)) {
             return;
         }
         if (isMadeByPage(url)) {
             await this.offerLink(page.tabId, url);
-        } else if (isWebUrl(url)) {
+        } else if (isWebUrl(url) && !this.formPosts.takeOver(download, own, page)) {
             const link = this.lastLinks.get(page);
             // As in any browser, a page may not rename another origin's file.
             const suggested = link?.url === url && originOf(url) === page.current.origin ? link.name : '';

@@ -34,6 +34,8 @@ export type NavigationRule = (navigation: Navigation) => Ruling | null;
 interface Events {
     /** The app has asked for a page. */
     requested: (tabId: string, url: string) => void;
+    /** A navigation has passed every rule. As with a rule, one can be heard of twice. */
+    admitted: (navigation: Navigation) => void;
     failed: (tabId: string, failure: PageFailure) => void;
     /** A page or one of its frames wants an address that no rule has taken and no web view can show. */
     unshowable: (navigation: Navigation) => void;
@@ -212,6 +214,7 @@ export class Navigator {
         if (page.pending?.url !== url && !(staysInDocument && url !== page.current.url)) {
             page.pending = newVisit(url);
         }
+        this.events.emit('admitted', navigation);
         return true;
     }
 

@@ -5,6 +5,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import type { Prompt, PromptKind } from '../../runtime/prompts';
 import { selectPrompt } from '../../store/pages/selectors';
 import { SubscribePrompt } from '../blocker/lists/SubscribePrompt';
+import { ResendFormPrompt } from '../downloads/ResendFormPrompt';
 import { ScriptHostPrompt } from '../userscripts/ScriptHostPrompt';
 import { LongPressSheet } from './LongPressSheet';
 import { OpenAppPrompt } from './OpenAppPrompt';
@@ -18,6 +19,7 @@ const DIALOGS: { [Kind in PromptKind]: () => ComponentType<PromptProps<Kind>> } 
     longPress: () => LongPressSheet,
     openApp: () => OpenAppPrompt,
     permission: () => PermissionPrompt,
+    resendForm: () => ResendFormPrompt,
     scriptHost: () => ScriptHostPrompt,
     signIn: () => SignInPrompt,
     subscribe: () => SubscribePrompt,

@@ -22,6 +22,7 @@ function announce({ runtime, dispatch, t }: Wiring): void {
         }
     });
     downloads.events.on('abandoned', count => show(t('downloads.abandoned', { count })));
+    offers.events.on('formLost', () => show(t('downloads.form.lost')));
     offers.events.on('silenced', () => show(t('downloads.silenced')));
 }
 

@@ -32,6 +32,6 @@ export function start(mend?: () => Promise<void>): Thunk<Promise<void>> {
             await dispatch(attempt(openHandover(handover)));
         });
         await services.scheduler.yield();
-        await dispatch(attempt(() => runtime.catchUp()));
+        await Promise.all(runtime.catchUp().map(job => dispatch(attempt(() => job))));
     };
 }
