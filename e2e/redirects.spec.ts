@@ -32,6 +32,8 @@ test('a link from another site stays one when a rule redirects it, and a typed a
         <a id="upgraded" href="http://bank.test/upgraded" rel="noreferrer">Upgraded</a>
         <a id="hopped" href="https://hop.test/?to=http://bank.test/hopped">Hopped</a>
         <a id="window" href="https://bank.test/window?gclid=1" target="_blank">Window</a>
+        <a id="fallback" href="intent://x#Intent;scheme=tides;S.browser_fallback_url=https%3A%2F%2Fbank.test%2Ffallback;end">App</a>
+        <a id="script" href="https://bank.test/page.user.js">Script</a>
         <a id="desktop" href="https://bank.test/desktop">Desktop</a>`;
     serve(sites, 'other', { '/': links });
     const follow = async (id: string) => {
@@ -47,6 +49,14 @@ test('a link from another site stays one when a rule redirects it, and a typed a
     expect(await follow('upgraded')).toEqual([STRANGER]);
     expect(await follow('hopped')).toEqual(linked);
     expect(await follow('window')).toMatchObject([STRANGER]);
+
+    await phone.visit('other.test');
+    await phone.page.tap('#fallback');
+    await phone.tap('Open');
+    expect(await arrivalAt('fallback')).toMatchObject([STRANGER]);
+    await phone.visit('other.test');
+    await phone.page.tap('#script');
+    expect(await arrivalAt('page.user.js')).toMatchObject([{ cookie: undefined }, STRANGER]);
 
     await phone.enter('hop.test/?to=http://bank.test/typed?utm_source=x');
     expect(await arrivalAt('typed')).toEqual([{ site: 'none', cookie: SIGNED_IN }]);

@@ -4,6 +4,8 @@ import type { Session } from './cdp';
 import type { Engine } from './engine';
 import { clearData, clearSiteData } from './siteData';
 
+const SAME_SITE = ['Strict', 'Lax', 'None'] as const;
+
 /** The web view's commands, carried out on Chromium. */
 export function createCommands(engine: Engine): WebViewCommands {
     function inProfile<Result>(profile: Profile, act: (session: Session) => Promise<Result>): Promise<Result> {
@@ -59,6 +61,7 @@ export function createCommands(engine: Engine): WebViewCommands {
                     path,
                     secure,
                     httpOnly,
+                    sameSite: SAME_SITE.find(each => each.toLowerCase() === parsed.sameSite?.toLowerCase()),
                     expires: endsAt && endsAt / 1000,
                 };
                 await inProfile(profile, session => session.offer('Network.setCookie', cookie));

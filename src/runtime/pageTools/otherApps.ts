@@ -51,7 +51,7 @@ export class OtherApps {
         this.asking.delete(page);
         const fallbackUrl = answer && (await this.open(link));
         if (fallbackUrl && this.web.pages.get(page.tabId) === page) {
-            await this.web.navigator.open({ id: page.tabId, incognito: page.incognito }, fallbackUrl);
+            await this.web.navigator.openAsStranger({ id: page.tabId, incognito: page.incognito }, fallbackUrl);
         } else if (opening && page.current.url === BLANK_URL) {
             this.events.emit('spent', page.tabId);
         }

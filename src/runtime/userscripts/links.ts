@@ -1,8 +1,9 @@
-import { withoutHash } from '../../core/address/url';
+import { BLANK_URL, hostOf, siteOf, withoutHash } from '../../core/address/url';
 import { draftOf, ScriptRefusal } from '../../core/userscripts/script';
 import type { Web } from '../pages';
 import { asTab } from '../pages/asTab';
 import type { LivePage } from '../pages/livePage';
+import type { Navigation } from '../pages/navigator';
 import type { Userscripts } from '.';
 import { type Fetching, fetchSource } from './fetching';
 
@@ -12,15 +13,21 @@ const SCRIPT_LINK = /^https?:\/\/[^/?#]+\/[^?#]*\.user\.js($|[?#])/i;
 export function offerLinkedScripts({ navigator, port, pages }: Web, scripts: Userscripts, services: Fetching): void {
     const foundToBePages = new WeakMap<LivePage, Set<string>>();
 
-    async function offer(page: LivePage, url: string): Promise<void> {
+    async function offer({ page, url, byApp }: Navigation): Promise<void> {
         const tab = asTab(port, { profile: page.profile, pageUrl: page.current.url });
         const hops = new Set<string>();
+        const ownSite = siteOf(hostOf(page.current.origin));
+
+        /** The web view hands out SameSite=Strict cookies too, which a link from another site must not carry. */
+        async function beforeHop(hop: string): Promise<Record<string, string>> {
+            hops.add(withoutHash(hop));
+            const { Cookie, ...others } = await tab.beforeHop(hop);
+            const isAtHome = byApp || Array.from(hops).every(each => siteOf(hostOf(each)) === ownSite);
+            return isAtHome && Cookie ? { ...others, Cookie } : others;
+        }
+
         try {
-            const source = await fetchSource(services, {
-                ...tab,
-                url,
-                beforeHop: hop => hops.add(withoutHash(hop)) && tab.beforeHop(hop),
-            });
+            const source = await fetchSource(services, { ...tab, url, beforeHop });
             // A page is not to swap the code under the user's finger.
             scripts.review.set(scripts.review.value ?? draftOf(source, withoutHash(url)));
         } catch (error) {
@@ -28,18 +35,20 @@ export function offerLinkedScripts({ navigator, port, pages }: Web, scripts: Use
                 scripts.events.emit('refused', error);
             } else if (pages.get(page.tabId) === page) {
                 foundToBePages.set(page, hops);
-                await navigator.open({ id: page.tabId, incognito: page.incognito }, url);
+                const inTab = { id: page.tabId, incognito: page.incognito };
+                await (byApp ? navigator.open(inTab, url) : navigator.openAsStranger(inTab, url));
             }
         }
     }
 
-    pages.events.on('committed', page => foundToBePages.delete(page));
-    navigator.addRule(({ page, url, method, hasGesture, isRedirect }) => {
+    pages.events.on('committed', page => page.current.url !== BLANK_URL && foundToBePages.delete(page));
+    navigator.addRule(navigation => {
+        const { page, url, method, hasGesture, isRedirect } = navigation;
         const isAskedFor = (hasGesture || isRedirect) && method === 'GET' && SCRIPT_LINK.test(url);
         if (!isAskedFor || foundToBePages.get(page)?.has(withoutHash(url))) {
             return null;
         }
-        void offer(page, url);
+        void offer(navigation);
         return { action: 'refuse' };
     });
 }
