@@ -55,11 +55,10 @@ export class Troubleshooter extends Watched<Diagnosis | null> {
     ) {
         super(null);
         // What is suspended for one site must not stay so for the next, whose requests can overtake its commit.
-        web.navigator.addRule(({ page, url }) => {
+        web.navigator.events.on('admitted', ({ page, url }) => {
             if (page === this.inquiry?.page && hostOf(url) !== this.inquiry.host) {
                 void this.end();
             }
-            return null;
         });
         web.pages.events.on(
             'committed',

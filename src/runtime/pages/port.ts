@@ -58,6 +58,9 @@ export class WebViewPort implements WebViewClient {
     }
 
     answer<Kind extends QuestionKind>(kind: Kind, answerer: Answerer<Kind>): void {
+        if (this.answerers[kind]) {
+            throw new Error(`The question "${kind}" has an answerer already`);
+        }
         Object.assign(this.answerers, { [kind]: answerer });
     }
 

@@ -46,10 +46,7 @@ export function reloadLateFrames(web: Web, installed: InstalledScripts, injectio
         return isLacking && !wasTried && lastMethods.get(page) === 'GET';
     }
 
-    web.navigator.addRule(({ page, method }) => {
-        lastMethods.set(page, method);
-        return null;
-    });
+    web.navigator.events.on('admitted', ({ page, method }) => lastMethods.set(page, method));
     web.bridge.handle('scripts.missed', Address, async (url, sender) => {
         if (!shouldReload(url, sender)) {
             return false;
