@@ -23,7 +23,7 @@ test('acceptance 2: ads are absent and counted, and appear once blocking is off 
 
     serve(sites, 'other', { '/': '<script src="http://ads.localhost/sticky.js?other"></script>' });
     await phone.visit('other.localhost');
-    await expect(phone.control('1 requests blocked')).toBeVisible();
+    await expect(phone.control('1 request blocked')).toBeVisible();
     expect(arrivals(sites, 'ads')).toHaveLength(3);
 });
 

@@ -1,7 +1,7 @@
 import { arrivals, expect, serve, test } from './support/test';
 import { troubleshoot } from './support/troubleshoot';
 
-const BADGE = /^\d+ requests blocked$/;
+const BADGE = /^\d+ requests? blocked$/;
 
 test('the report names each host’s rule and list, and one tap allows or blocks on this site only', async ({
     phone,
@@ -29,7 +29,7 @@ test('the report names each host’s rule and list, and one tap allows or blocks
     await phone.tap('Back');
 
     await phone.visit(serve(sites, 'other', { '/': '<script src="http://ads.localhost/sticky.js?other"></script>' }));
-    await expect(phone.control('1 requests blocked')).toBeVisible();
+    await expect(phone.control('1 request blocked')).toBeVisible();
     expect(arrivals(sites, 'ads').join()).not.toContain('other');
 });
 
@@ -86,7 +86,7 @@ test('“Page looks broken?” finds the two rules that break a shop, and lifts 
     await phone.page.expectShown('p').toBe(0);
 
     await phone.visit(serve(sites, 'other', { '/': '<script src="http://basket.localhost/a.js"></script>' }));
-    await expect(phone.control('1 requests blocked')).toBeVisible();
+    await expect(phone.control('1 request blocked')).toBeVisible();
 });
 
 test('it also finds a hiding rule and a scriptlet', async ({ phone, sites }) => {

@@ -1,6 +1,7 @@
 import type { PromptKind } from '../../runtime/prompts';
 import { notice } from '../notice/slice';
 import { attempt } from '../notice/thunks';
+import { selectMayShow } from '../pages/selectors';
 import { closeTabs } from '../tabs/thunks';
 import type { Wiring } from '../types';
 import { connections, pageSearch } from './slice';
@@ -18,11 +19,11 @@ export function wirePageTools({ runtime, dispatch, getState, listen, t }: Wiring
     otherApps.events.on('spent', tabId => dispatch(attempt(closeTabs([tabId]))));
 
     listen({
-        predicate: (_, now, before) => now.prompts !== before.prompts || now.tabs.activeId !== before.tabs.activeId,
+        predicate: (_, now, before) => now.prompts !== before.prompts || now.tabs !== before.tabs,
         effect() {
             const { activeId } = getState().tabs;
             prompts.value
-                .filter(({ kind, tabId }) => tabId !== activeId && NOW_OR_NEVER.includes(kind))
+                .filter(prompt => NOW_OR_NEVER.includes(prompt.kind) && !selectMayShow(getState(), prompt))
                 .forEach(prompt => prompts.answer(prompt, null));
             if (finder.value && finder.value.tabId !== activeId) {
                 finder.close();

@@ -23,6 +23,11 @@ export function selectIsLoading(state: State): boolean {
     return selectPage(state).progress < 1;
 }
 
+/** Only the focused page may ask. A dialog cannot wait for that, so the other pane's is shown rather than lost. */
+export function selectMayShow({ tabs }: State, { tabId, kind }: Prompt): boolean {
+    return tabId === tabs.activeId || (kind === 'dialog' && Boolean(tabs.split?.includes(tabId)));
+}
+
 export function selectPrompt(state: State): Prompt | undefined {
-    return state.prompts.find(prompt => prompt.tabId === state.tabs.activeId);
+    return state.prompts.find(prompt => selectMayShow(state, prompt));
 }

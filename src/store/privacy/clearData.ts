@@ -1,7 +1,8 @@
 import type { ClearReach } from '../../core/library/history';
 import { type ClearScope, type DataKind, isOfSite, SITE_DATA_KINDS } from '../../core/privacy/dataKinds';
 import { notice } from '../notice/slice';
-import { selectShownIds, selectTabsOfKind } from '../tabs/selectors';
+import { selectGroups, selectShownIds, selectTabs, selectTabsOfKind } from '../tabs/selectors';
+import { tabGroups } from '../tabs/slice';
 import { closeTabs, wakeTab } from '../tabs/thunks';
 import type { Environment, Thunk } from '../types';
 
@@ -44,6 +45,15 @@ async function erase(environment: Environment, { kinds, reach, ...scope }: Clear
     await Promise.all(jobs);
 }
 
+/** A group's name tells what its tabs were about. */
+function dropEmptyGroups(isConcerned: (groupId: string) => boolean): Thunk {
+    return (dispatch, getState) => {
+        const inUse = new Set(selectTabs(getState()).map(tab => tab.groupId));
+        const ids = selectGroups(getState()).map(group => group.id);
+        dispatch(tabGroups.actions.removed(ids.filter(id => !inUse.has(id) && isConcerned(id))));
+    };
+}
+
 /** The pages concerned are ended first: each has a history of its own, and could store again what it remembers. */
 export function clearData(clearing: Clearing): Thunk<Promise<void>> {
     return async (dispatch, getState, environment) => {
@@ -54,6 +64,7 @@ export function clearData(clearing: Clearing): Thunk<Promise<void>> {
             const shownIds = selectShownIds(getState());
             const recent = concerned.filter(tab => tab.lastActive >= since || shownIds.includes(tab.id));
             await dispatch(closeTabs(recent.map(tab => tab.id)));
+            dispatch(dropEmptyGroups(id => (!since && site === undefined) || recent.some(tab => tab.groupId === id)));
         }
         if (endsPages(kinds)) {
             concerned.forEach(tab => runtime.web.pages.release(tab.id));
