@@ -1,6 +1,6 @@
 export const userscripts = {
     title: 'Userscripts',
-    subtitle: 'Change how sites look and work',
+    subtitle: 'Change how sites work',
     installed: 'Installed · {{count}}',
     add: 'Add script',
     fromUrl: 'Install from an address',
