@@ -22,6 +22,8 @@ const SavedState = v.pipe(v.string(), v.parseJson(), v.object({ urls: v.array(v.
 export class Loads {
     /** While a saved history is rebuilt, its documents are empty and go unreported. */
     isRestoring = false;
+    /** What the app asked for meanwhile. As on the phone, it takes the place of the restored page. */
+    private afterRestoring: string | null = null;
     private stepLanded: (() => void) | null = null;
     /** Android asks no question about a load that the app began, a reload or a step through history. */
     private skipsQuestion = false;
@@ -70,6 +72,14 @@ export class Loads {
     }
 
     load(url: string): void {
+        if (this.isRestoring) {
+            this.afterRestoring = url;
+        } else {
+            this.navigate(url);
+        }
+    }
+
+    private navigate(url: string): void {
         // A blank document makes no request, which would leave the next one unasked.
         this.skipsQuestion = url.startsWith('http');
         void this.tab.session.offer('Page.navigate', { url });
@@ -107,13 +117,13 @@ export class Loads {
         const { urls, index } = saved.output;
         this.isRestoring = true;
         for (const url of urls) {
-            await this.land(() => this.load(url));
+            await this.land(() => this.navigate(url));
         }
         if (index < urls.length - 1) {
             await this.land(() => this.step(index - urls.length + 1));
         }
         this.isRestoring = false;
-        await this.tab.session.offer('Page.reload');
+        await (this.afterRestoring ? this.navigate(this.afterRestoring) : this.tab.session.offer('Page.reload'));
         return true;
     }
 

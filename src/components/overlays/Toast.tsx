@@ -39,5 +39,5 @@ export function Toast({ text, action }: ToastProps): ReactElement {
 const styles = StyleSheet.create({
     place: { position: 'absolute', left: PAGE_MARGIN, right: PAGE_MARGIN, alignItems: 'center' },
     toast: { width: '100%', maxWidth: CONTENT_WIDTH - 2 * PAGE_MARGIN, flexDirection: 'row', alignItems: 'center' },
-    text: { flex: 1, paddingHorizontal: SPACE.medium, paddingVertical: 14 },
+    text: { flex: 1, minWidth: 0, paddingHorizontal: SPACE.medium, paddingVertical: 14 },
 });
