@@ -44,7 +44,7 @@ export async function openHeadlessPhone(
     const database = sql.open('winnow.db');
     await database.query('PRAGMA synchronous = OFF');
     await database.query('PRAGMA journal_mode = MEMORY');
-    const storage = createStorage({ sql, keyValues: createKeyValues(database) });
+    const storage = createStorage({ ...services, sql, keyValues: createKeyValues(database) });
     await storage.prepare();
 
     const compile = listCompiler(services, () => 'chromium');

@@ -35,9 +35,6 @@ require('../../node_modules/@react-native-google-signin/google-signin/jest/build
 // Its mock leaves out the module that sends the battery's events.
 NativeModules.RNDeviceInfo = nativeSide('RNDeviceInfo');
 
-// The battery's events come from the native module itself, which the library's mock leaves out.
-NativeModules.RNDeviceInfo = nativeSide('RNDeviceInfo');
-
 NativeModules.ReactNativeBiometrics = nativeSide('ReactNativeBiometrics');
 
 const { getEnforcing } = TurboModuleRegistry;

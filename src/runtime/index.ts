@@ -115,6 +115,7 @@ export function createRuntime(services: Services, storage: Storage, defaults: De
             assistant.load(),
             downloading.downloads.load(),
             blocker.settled(),
+            lists.mendDamaged(),
             keepListsFresh(lists, settings, services),
             userscripts.keepChecking(),
             sync.start(),

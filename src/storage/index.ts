@@ -42,7 +42,7 @@ export interface Storage {
     userscripts: UserscriptsRepository;
 }
 
-export function createStorage({ sql, keyValues }: Pick<Services, 'sql' | 'keyValues'>): Storage {
+export function createStorage({ crypto, sql, keyValues }: Pick<Services, 'crypto' | 'sql' | 'keyValues'>): Storage {
     const file = new DataFile(sql, keyValues);
     const { database } = file;
     return {
@@ -66,7 +66,7 @@ export function createStorage({ sql, keyValues }: Pick<Services, 'sql' | 'keyVal
         sharedSettings: new SharedSettingsRepository(database),
         siteIcons: new SiteIconsRepository(database),
         sites: new SitesRepository(database),
-        snapshots: new SnapshotsRepository(sql),
+        snapshots: new SnapshotsRepository(sql, crypto),
         sync: new SyncRepository(database, keyValues),
         tabs: new TabsRepository(database, keyValues),
         userscripts: new UserscriptsRepository(database),

@@ -86,6 +86,20 @@ test.each([
     expect(await storage.snapshots.load(id)).not.toBeNull();
 });
 
+test('a snapshot with one letter changed is rebuilt after the start, and a sound one is left alone', async () => {
+    const { storage } = await openFetched();
+    await storage.snapshots.database.query("UPDATE sections SET text = replace(text, 'old.example', 'odd.example')");
+    const { lists, blocks, compile } = await open({ storage });
+    expect(blocks('old.example')).toBe(false);
+    await lists.mendDamaged();
+    expect(blocks('old.example')).toBe(true);
+    expect(lists.all.value[0].etag).toBeNull();
+
+    compile.mockClear();
+    await lists.mendDamaged();
+    expect(compile).not.toHaveBeenCalled();
+});
+
 test('a list whose text is lost too is fetched whole, whatever its etag was', async () => {
     const { storage, id } = await openFetched();
     await storage.snapshots.remove(id);

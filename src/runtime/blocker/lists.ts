@@ -83,6 +83,17 @@ export class FilterLists {
         this.customRules.snapshot.watch(() => this.activate());
     }
 
+    /** Compiles anew each list whose snapshot has changed on the disk. Its text may have too, so its etag is dropped. */
+    mendDamaged(): Promise<void> {
+        return this.writing.runExclusive(async () => {
+            for (const list of this.all.value.filter(({ id }) => id !== STARTER_LIST_ID && this.snapshots.has(id))) {
+                if (!(await this.storage.snapshots.isIntact(list.id))) {
+                    await this.save(await this.rebuild({ ...list, etag: null }));
+                }
+            }
+        });
+    }
+
     /** Gives how many of them failed. */
     async updateAll(): Promise<number> {
         let failures = 0;
@@ -257,8 +268,7 @@ export class FilterLists {
                 this.snapshots.set(list.id, snapshot);
                 return list;
             }
-            const source = await this.storedSource(list);
-            return source ? await this.rebuild(list, source) : { ...list, ...NO_RULES };
+            return await this.rebuild(list);
         } catch (error) {
             this.services.logger.error('A stored filter list could not be read', error);
             return { ...list, ...NO_RULES };
@@ -266,8 +276,12 @@ export class FilterLists {
     }
 
     /** For a snapshot that is damaged or outdated, and for the starter list, which is too short to be worth storing. */
-    private async rebuild(list: FilterList, source: ListSource): Promise<FilterList> {
+    private async rebuild(list: FilterList): Promise<FilterList> {
         const { filterLists, snapshots } = this.storage;
+        const source = await this.storedSource(list);
+        if (!source) {
+            return { ...list, ...NO_RULES };
+        }
         const compiled = await this.compile(source);
         const rebuilt = { ...list, ...countsOf(compiled) };
         this.snapshots.set(list.id, compiled.snapshot);
