@@ -41,7 +41,7 @@ test('two pages share the screen, stacked or side by side, and neither reloads o
     await forum.expect('window.isMarked').toBe(true);
 });
 
-test('a new pane takes the address bar, and the menu ends the split', async ({ phone }) => {
+test('a new pane takes the address bar, the split outlasts a killed app, and the menu ends it', async ({ phone }) => {
     await phone.visit('news.localhost');
     await phone.tap('Menu', 'Split', 'New tab');
     await expect(phone.addressBar).toHaveValue('');
@@ -49,6 +49,13 @@ test('a new pane takes the address bar, and the menu ends the split', async ({ p
     await phone.enter('forum.localhost');
     await expect(phone.control('Focus forum.localhost')).toBeChecked();
     await expect(phone.control('Focus news.localhost')).not.toBeChecked();
+
+    await phone.tap('Tabs');
+    await expect(phone.control('Island Forum')).toBeVisible();
+    await phone.tap('Back');
+    await phone.start();
+    await expect(phone.control('Focus forum.localhost')).toBeChecked();
+    await expect(phone.screen.locator('[data-visible=true]')).toHaveCount(2);
 
     await phone.tap('Menu');
     await expect(phone.control('Split')).toBeChecked();

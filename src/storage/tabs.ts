@@ -1,10 +1,12 @@
 import * as v from 'valibot';
 import { ACCENTS } from '../core/settings';
+import type { Split } from '../core/tabs/split';
 import type { Tab, TabGroup } from '../core/tabs/tab';
 import type { Database, KeyValues, SqlStatement } from '../services/storage';
 import { upsert, validRows } from './rows';
 
 const ACTIVE_TAB_KEY = 'activeTab';
+const SPLIT_KEY = 'splitTabs';
 
 /** These are large, so each has a table of its own and is read only when it is needed. */
 const KEEPSAKE_TABLES = { state: 'tabStates', thumbnail: 'tabThumbnails' };
@@ -41,13 +43,19 @@ export class TabsRepository {
         private readonly keyValues: KeyValues,
     ) {}
 
-    async load(): Promise<{ tabs: Tab[]; groups: TabGroup[]; activeId: string | null }> {
-        const [tabs, groups, activeId] = await Promise.all([
+    async load(): Promise<{ tabs: Tab[]; groups: TabGroup[]; activeId: string | null; paneIds: string[] }> {
+        const [tabs, groups, activeId, split] = await Promise.all([
             this.database.query('SELECT * FROM tabs ORDER BY position'),
             this.database.query('SELECT * FROM tabGroups ORDER BY position'),
             this.keyValues.get(ACTIVE_TAB_KEY),
+            this.keyValues.get(SPLIT_KEY),
         ]);
-        return { tabs: validRows(tabs, TabRow), groups: validRows(groups, GroupRow), activeId };
+        return {
+            tabs: validRows(tabs, TabRow),
+            groups: validRows(groups, GroupRow),
+            activeId,
+            paneIds: split?.split(',') ?? [],
+        };
     }
 
     save(changed: Tab[], closedIds: string[]): Promise<void> {
@@ -64,9 +72,12 @@ export class TabsRepository {
         ]);
     }
 
-    async saveActive(tab: Tab): Promise<void> {
-        if (!tab.incognito) {
-            await this.keyValues.set(ACTIVE_TAB_KEY, tab.id);
+    async saveShown(active: Tab, split: Split | null): Promise<void> {
+        if (!active.incognito) {
+            await Promise.all([
+                this.keyValues.set(ACTIVE_TAB_KEY, active.id),
+                this.keyValues.set(SPLIT_KEY, split?.join() ?? ''),
+            ]);
         }
     }
 

@@ -38,10 +38,11 @@ export function keepStored({ runtime, storage, services, dispatch, getState, lis
     async function writeChangesSince(before: State): Promise<void> {
         const now = getState();
         const active = selectActiveTab(now);
+        const isOtherShown = now.tabs.activeId !== before.tabs.activeId || now.tabs.split !== before.tabs.split;
         await Promise.all([
             writeGroups(now.tabGroups, before.tabGroups),
             writeTabs(now.tabs, before.tabs),
-            active && active.id !== before.tabs.activeId && storage.tabs.saveActive(active),
+            active && isOtherShown && storage.tabs.saveShown(active, now.tabs.split),
         ]);
     }
 

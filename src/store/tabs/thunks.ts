@@ -138,7 +138,7 @@ export function closeTabs(ids: string[]): Thunk<Promise<void>> {
     };
 }
 
-/** Only the tab in view gets a web view. The others start asleep. */
+/** Only the tabs in view get a web view. The others start asleep. */
 export function restoreTabs(): Thunk<Promise<void>> {
     return async (dispatch, getState, { storage }) => {
         const stored = await storage.tabs.load();
@@ -147,6 +147,11 @@ export function restoreTabs(): Thunk<Promise<void>> {
         dispatch(tabGroups.actions.loaded(stored.groups));
         dispatch(tabs.actions.loaded(restorable));
         const shown = selectTab(getState(), stored.activeId) ?? selectRecentTabs(getState(), false)[0];
+        const [first, second] = stored.paneIds.filter(id => selectTab(getState(), id));
+        if (second && stored.paneIds.includes(shown.id)) {
+            dispatch(tabs.actions.splitChanged([first, second]));
+            stored.paneIds.forEach(id => dispatch(activateTab(id)));
+        }
         dispatch(shown ? activateTab(shown.id) : openTab());
     };
 }
