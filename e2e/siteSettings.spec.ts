@@ -1,5 +1,7 @@
 import { changeSite, expectAt, headersOf } from './support/privacy';
+import { openInNewTab } from './support/tabs';
 import { arrivals, expect, serve, test } from './support/test';
+import { WebPage } from './support/webPage';
 
 const film = (page, wanted = 'video') =>
     page.evaluate(`window.outcome = null; void navigator.mediaDevices.getUserMedia({ ${wanted}: true })
@@ -55,6 +57,21 @@ test('acceptance 12: a site whose camera is blocked is refused with no prompt', 
     await phone.tap('http://call.localhost', 'Reset to defaults', 'Back');
     await expect(phone.control('http://widget.localhost')).toBeVisible();
     await expect(phone.control('http://call.localhost')).toHaveCount(0);
+});
+
+test('a tab that is out of sight gets the microphone only once it is back in view', async ({ phone, sites }) => {
+    await phone.visit(serve(sites, 'call', { '/': '<title>Call</title>' }));
+    const call = new WebPage(phone.screen.locator('[data-tab]').first(), phone.device);
+    await film(call, 'audio');
+    await phone.tap('Always');
+    await call.expect('outcome').toBe('granted');
+
+    await openInNewTab(phone, 'http://forum.localhost/');
+    await film(call, 'audio');
+    await phone.reload();
+    expect(await call.evaluate('outcome')).toBeNull();
+    await phone.tap('Tabs', 'Call');
+    await call.expect('outcome').toBe('granted');
 });
 
 test('a withheld pop-up is offered in a bar, and opens as a visit from another site', async ({ phone, sites }) => {

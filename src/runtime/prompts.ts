@@ -4,6 +4,8 @@ import { Watched } from './watched';
 
 /** Each thing that the user can be asked on a page's behalf, and the form of the answer. */
 export interface PromptKinds extends PageToolPrompts {
+    /** Shows nothing. It is answered as soon as a question could be shown. */
+    inView: [null, true];
     permission: [{ origin: string; permissions: PagePermission[] }, 'once' | 'always' | 'block'];
     resendForm: [{ name: string; origin: string }, 'send'];
     scriptHost: [{ name: string; host: string; offersAll: boolean }, 'once' | 'always' | 'all' | 'block'];

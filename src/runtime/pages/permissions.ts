@@ -32,6 +32,10 @@ const ASK_FOR_LOCATION: WantedScript = {
 /** Answers pages that ask for the camera, the microphone, the location or protected media. */
 export function answerPermissions({ port, pages, bridge, setup, sites, prompts, system }: Parts): void {
     async function systemAllows(tabId: string, permissions: PagePermission[]): Promise<boolean> {
+        // The system's question names no site, and nobody expects a tab that is out of sight to start filming.
+        if (!(await prompts.ask('inView', tabId, null))) {
+            return false;
+        }
         for (const permission of permissions) {
             if (permission !== 'protectedMedia' && !(await system.request(permission))) {
                 const offer = prompts.ask('systemDenied', tabId, { permissions: [permission] });

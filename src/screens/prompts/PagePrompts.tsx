@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ComponentType, ReactElement } from 'react';
+import { type ComponentType, type ReactElement, useEffect } from 'react';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Prompt, PromptKind } from '../../runtime/prompts';
@@ -14,8 +14,14 @@ import type { PromptProps } from './promptProps';
 import { ScriptDialog } from './ScriptDialog';
 import { SignInPrompt } from './SignInPrompt';
 
+function InView({ onAnswer }: PromptProps<'inView'>): null {
+    useEffect(() => onAnswer(true), [onAnswer]);
+    return null;
+}
+
 const DIALOGS: { [Kind in PromptKind]: () => ComponentType<PromptProps<Kind>> } = {
     dialog: () => ScriptDialog,
+    inView: () => InView,
     longPress: () => LongPressSheet,
     openApp: () => OpenAppPrompt,
     permission: () => PermissionPrompt,
