@@ -247,6 +247,9 @@ test('a form’s file is never fetched by GET, and the form is sent again only w
         </form>
         <form id="hidden" method="post" action="/export?scripted" target="sink"><input type="hidden" name="action" value="March"></form>
         <button id="scripted" onclick="document.forms.hidden.submit()">Scripted</button>
+        <p id="shaded" style="width: fit-content"><template shadowrootmode="closed">
+            <form method="post" action="/export?shaded" target="sink"><button name="action" value="March">Shaded</button></form>
+        </template></p>
         <a href="/export">Everything</a><iframe name="sink" hidden></iframe>`;
     let tickets = 1;
     sites.add('bank', site => {
@@ -282,6 +285,8 @@ test('a form’s file is never fetched by GET, and the form is sent again only w
         await phone.tap('Send again');
         await save('March');
     }
+    await phone.page.tap('#shaded');
+    await expect(phone.text('Not saved.')).toBeVisible();
     expect(sites.log.filter(({ url, method }) => url.includes('/export') && method !== 'POST')).toEqual([]);
 
     await phone.page.tap('#prepared');
@@ -343,4 +348,29 @@ test('a download carries its own tab’s cookies, referrer and agent, and no coo
     await phone.tap('Menu', 'Downloads');
     await expect(phone.control(/^minutes/)).toHaveCount(1);
     await expectSaved(phone).toEqual({ 'minutes.txt': sha256('minutes'), 'minutes (1).txt': sha256('minutes') });
+});
+
+test('another site’s download carries no strict cookie, and a typed one names no page', async ({ phone, sites }) => {
+    sites.add('club', site => {
+        site.get('/', c => c.html('Club', 200, { 'Set-Cookie': ['lax=1', 'strict=1; SameSite=Strict'] }));
+        site.get('/:name', c => c.body('minutes', 200, { 'Content-Disposition': 'attachment' }));
+    });
+    const sentWith = (name: string) =>
+        new Set(
+            sites.log
+                .filter(({ url }) => url.endsWith(name))
+                .map(({ headers }) => `${headers.cookie.split('; ').sort().join('; ')}, ${headers.referer}`),
+        );
+    await phone.visit('club.localhost');
+    await phone.visit(serve(sites, 'blog', { '/': '<a href="http://club.localhost/linked.txt">Minutes</a>' }));
+
+    await phone.page.tap('a');
+    await phone.tap('Download');
+    await expect(phone.text('Saved linked.txt')).toBeVisible();
+    expect(sentWith('linked.txt')).toEqual(new Set(['lax=1, http://blog.localhost/']));
+
+    await phone.enter('http://club.localhost/typed.txt');
+    await phone.tap('Download');
+    await expect(phone.text('Saved typed.txt')).toBeVisible();
+    expect(sentWith('typed.txt')).toEqual(new Set(['lax=1; strict=1, undefined']));
 });

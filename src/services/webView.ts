@@ -81,8 +81,11 @@ export interface WebViewCommands {
     restoreState(tabId: string, state: string): Promise<boolean>;
     /** A JPEG of a visible page, as a data URI. */
     capture(tabId: string, width: number): Promise<string | null>;
-    /** The Cookie header that the profile would send to `url`. */
-    cookieHeader(profile: Profile, url: string): Promise<string>;
+    /**
+     * The cookies that the profile would send to `url` if it were typed, each as `name=value; samesite=lax`, with any
+     * other attributes. An outdated Android web view tells no attributes.
+     */
+    cookies(profile: Profile, url: string): Promise<string[]>;
     /** Stores one Set-Cookie header as if `url` had sent it. */
     storeCookie(profile: Profile, url: string, header: string): Promise<void>;
     /** Clears the normal tabs' data. Every kind goes along with `storage`. */

@@ -38,11 +38,13 @@ export function createCommands(engine: Engine): WebViewCommands {
         saveState: async tabId => engine.tab(tabId)?.loads.saveState() ?? null,
         restoreState: async (tabId, state) => engine.tab(tabId)?.loads.restoreState(state) ?? false,
         capture: async tabId => engine.tab(tabId)?.screen.capture() ?? null,
-        async cookieHeader(profile, url) {
+        async cookies(profile, url) {
             const { cookies } = await inProfile(profile, session =>
                 session.send('Network.getCookies', { urls: [url] }),
             );
-            return cookies.map(({ name, value }) => `${name}=${value}`).join('; ');
+            return cookies.map(({ name, value, path, sameSite }) =>
+                [`${name}=${value}`, `path=${path}`, ...(sameSite ? [`samesite=${sameSite}`] : [])].join('; '),
+            );
         },
         async storeCookie(profile, url, header) {
             const parsed = parseString(header, { decodeValues: false });

@@ -1,4 +1,4 @@
-import { hostOf, siteOf } from './url';
+import { isSameSite } from './url';
 
 const MOBILE_LABEL = /^(https?:\/\/(?:[^./]+\.)??)(?:m|mobile)\./;
 const EDITION_LABEL = /^(https?:\/\/(?:[^./]+\.)??)(?:m|mobile|www)\./;
@@ -6,7 +6,7 @@ const EDITION_LABEL = /^(https?:\/\/(?:[^./]+\.)??)(?:m|mobile|www)\./;
 /** The label stays where it is the site's own name, as in mobile.de. */
 function without(label: RegExp, url: string): string {
     const shorter = url.replace(label, '$1');
-    return shorter !== url && siteOf(hostOf(shorter)) === siteOf(hostOf(url)) ? shorter : url;
+    return shorter !== url && isSameSite(shorter, url) ? shorter : url;
 }
 
 /** The address without the `m.` or `mobile.` that marks a site's edition for phones. */

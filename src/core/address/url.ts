@@ -44,6 +44,10 @@ export function siteOf(host: string): string {
     return getDomain(host, SUFFIX_OPTIONS) ?? host;
 }
 
+export function isSameSite(url: string, other: string): boolean {
+    return siteOf(hostOf(url)) === siteOf(hostOf(other));
+}
+
 /** Whether a host is on this device or its own network, where certificates are rare. */
 export function isLocalHost(host: string): boolean {
     return LOCAL_NAME.test(host) || LOCAL_IPV4.test(host) || LOCAL_IPV6.test(host);

@@ -26,7 +26,7 @@ export interface Spec extends TurboModule {
     saveState(tabId: string): Promise<string | null>;
     restoreState(tabId: string, state: string): Promise<boolean>;
     capture(tabId: string, width: number): Promise<string | null>;
-    cookieHeader(profile: string | null, url: string): Promise<string>;
+    cookies(profile: string | null, url: string): Promise<string[]>;
     storeCookie(profile: string | null, url: string, header: string): Promise<void>;
     clearData(kinds: string[]): Promise<void>;
     clearSiteData(site: string): Promise<void>;

@@ -110,7 +110,7 @@ export class Blocker {
             return substitute ? answerWith(substitute, request) : BLOCK;
         }
         if (page && visit && type === 'subdocument') {
-            this.web.setup.expectFrame(page, visit, originOf(url));
+            this.web.navigator.expectFrame(page, visit, request);
         }
         return ALLOW;
     }

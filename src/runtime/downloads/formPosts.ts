@@ -25,7 +25,7 @@ const Submission = v.object({ url: v.pipe(v.string(), v.maxLength(32_768)), isPo
 export class FormPosts {
     /** Where the top document that is on its way was posted to. */
     private readonly postingTo = new WeakMap<LivePage, string>();
-    /** Where a document and its frames have posted to. Android does not give the method of a frame's load. */
+    /** Where a document and its frames have posted to. With blocking off, Android tells nothing of a frame's loads. */
     private readonly addresses = new WeakMap<Visit, string[]>();
     private readonly lastPosts = new WeakMap<LivePage, Post>();
 
@@ -41,6 +41,9 @@ export class FormPosts {
                 this.postingTo.set(page, withoutHash(url));
             }
         });
+        navigator.events.on('frameRequested', (page, url, method) =>
+            method === 'GET' ? this.forget(page, url) : this.remember(page, url),
+        );
         pages.events.on('committed', page => {
             this.postingTo.delete(page);
             this.takePost(page)?.reply(null);
@@ -83,8 +86,12 @@ export class FormPosts {
 
     private keepPost(page: LivePage, url: string, frameOrigin: string): Promise<FormAnswer | null> {
         this.takePost(page)?.reply(null);
-        this.addresses.set(page.current, [...this.addressesOf(page), withoutHash(url)].slice(-ADDRESSES_KEPT));
+        this.remember(page, url);
         return new Promise(reply => this.lastPosts.set(page, { url: withoutHash(url), frameOrigin, reply }));
+    }
+
+    private remember(page: LivePage, url: string): void {
+        this.addresses.set(page.current, [...this.addressesOf(page), withoutHash(url)].slice(-ADDRESSES_KEPT));
     }
 
     private forget(page: LivePage, url: string): void {

@@ -79,9 +79,9 @@ export class DownloadOffers {
         prompts: Prompts,
         private readonly services: Pick<Services, 'files' | 'scheduler'>,
     ) {
-        const { port, bridge, pages } = web;
+        const { navigator, bridge, pages } = web;
         this.formPosts = new FormPosts(web, prompts, () => this.events.emit('formLost'));
-        port.on('download', event => this.takeResponse(event));
+        navigator.events.on('download', (download, byApp) => this.takeResponse(download, byApp));
         bridge.handle('download.link', Link, (link, { page }) => {
             this.lastLinks.set(page, link);
             this.formPosts.noteGet(page, link.url);
@@ -181,7 +181,7 @@ export class DownloadOffers {
         );
     }
 
-    private async takeResponse(download: WebViewEvents['download']): Promise<void> {
+    private takeResponse(download: WebViewEvents['download'], byApp: boolean): void {
         const { tabId, url, contentDisposition, mimeType, size } = download;
         const { pages } = this.web;
         const own = pages.get(tabId);
@@ -195,14 +195,14 @@ export class DownloadOffers {
             return;
         }
         if (isMadeByPage(url)) {
-            await this.offerLink(page.tabId, url);
+            void this.offerLink(page.tabId, url);
         } else if (isWebUrl(url) && !this.formPosts.takeOver(download, own, page)) {
             const link = this.lastLinks.get(page);
             // As in any browser, a page may not rename another origin's file.
             const suggested = link?.url === url && originOf(url) === page.current.origin ? link.name : '';
             // Of a link with a `download` attribute, iOS reports nothing but the address.
             const answer = mimeType ? { contentDisposition, contentType: mimeType } : {};
-            this.addFor(page, { url, suggested, ...answer }, size > 0 ? size : null);
+            this.addFor(page, { url, suggested, ...answer }, size > 0 ? size : null, byApp);
         }
     }
 
@@ -229,10 +229,12 @@ export class DownloadOffers {
         return file.wantsMore();
     }
 
-    private addFor({ tabId, incognito, current }: LivePage, clues: NameClues, totalBytes: number | null): void {
+    private addFor(page: LivePage, clues: NameClues, totalBytes: number | null, isTyped: boolean = false): void {
+        const { tabId, incognito, current } = page;
         const waiting = this.all.value.filter(offer => offer.tabId === tabId);
         if (waiting.length < MOST_PER_TAB && !waiting.some(({ request }) => request.url === clues.url)) {
-            const pageUrl = isWebUrl(current.url) ? current.url : null;
+            // A blank or blob document is at home nowhere.
+            const pageUrl = isTyped ? null : isWebUrl(current.url) ? current.url : BLANK_URL;
             this.add(tabId, { url: clues.url, pageUrl, incognito }, clues, totalBytes);
         }
     }

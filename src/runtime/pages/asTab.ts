@@ -1,5 +1,6 @@
-import { originOf } from '../../core/address/url';
+import { isSameSite, originOf } from '../../core/address/url';
 import { browserUserAgent } from '../../core/address/userAgent';
+import { followsLinks, pairOf } from '../../core/cookies';
 import type { Profile } from '../../services/webView';
 import type { FetchOptions } from '../http';
 import type { WebViewPort } from './port';
@@ -20,13 +21,15 @@ function referrerFor(url: string, pageUrl: string): string {
     return origin + (origin === originOf(url) ? pageUrl.replace(/^\w+:\/\/[^/]*|#.*/g, '') : '/');
 }
 
-/** Options for `fetchFollowing` that make a request a tab's own. Each hop gets only the cookies for its own address. */
+/** Options for `fetchFollowing` that make a request a tab's own. Each hop gets the cookies that a link to it would. */
 export function asTab(port: WebViewPort, tab: TabIdentity): Required<Pick<FetchOptions, 'beforeHop' | 'afterHop'>> {
     return {
         async beforeHop(url) {
+            const cookies = await port.commands.cookies(tab.profile, url);
+            const isAtHome = tab.pageUrl === null || isSameSite(url, tab.pageUrl);
             const headers = {
                 'User-Agent': browserUserAgent(port.capabilities, tab.desktop ?? false),
-                Cookie: await port.commands.cookieHeader(tab.profile, url),
+                Cookie: (isAtHome ? cookies : cookies.filter(followsLinks)).map(pairOf).join('; '),
                 Referer: referrerFor(url, tab.pageUrl ?? ''),
             };
             return Object.fromEntries(Object.entries(headers).filter(([, value]) => value !== ''));

@@ -2,8 +2,14 @@ import { createNanoEvents } from 'nanoevents';
 import { BLANK_URL, isWebUrl, originOf, withoutHash } from '../../core/address/url';
 import type { Verdict } from '../../core/filters/network/candidate';
 import type { Tab } from '../../core/tabs/tab';
-import type { LoadError, NavigationRequest, RequestAnswer, ResourceRequest } from '../../services/webViewClient';
-import { type LivePage, newVisit } from './livePage';
+import type {
+    LoadError,
+    NavigationRequest,
+    RequestAnswer,
+    ResourceRequest,
+    WebViewEvents,
+} from '../../services/webViewClient';
+import { type LivePage, newVisit, type Visit } from './livePage';
 import type { LivePages } from './livePages';
 import type { WebViewPort } from './port';
 import { type NavigationParts, Redirects } from './redirects';
@@ -37,6 +43,10 @@ interface Events {
     /** A navigation has passed every rule. As with a rule, one can be heard of twice. */
     admitted: (navigation: Navigation) => void;
     failed: (tabId: string, failure: PageFailure) => void;
+    /** A load has ended in a file. */
+    download: (download: WebViewEvents['download'], byApp: boolean) => void;
+    /** A frame asks for a document. */
+    frameRequested: (page: LivePage, url: string, method: string) => void;
     /** A page or one of its frames wants an address that no rule has taken and no web view can show. */
     unshowable: (navigation: Navigation) => void;
 }
@@ -71,7 +81,12 @@ export class Navigator {
         pages.events.on('committed', page => this.redirectCounts.delete(page));
         port.on('attached', ({ tabId }) => this.start(tabId));
         port.on('failed', ({ tabId, url, error }) => this.events.emit('failed', tabId, { url, reason: error }));
-        port.on('download', ({ tabId }) => this.abandon(tabId));
+        port.on('download', download => {
+            const page = pages.get(download.tabId);
+            const byApp = page !== undefined && this.redirects.isByApp(page);
+            void this.abandon(download.tabId);
+            this.events.emit('download', download, byApp);
+        });
         port.on('rendererGone', ({ tabId }) => {
             const url = pages.get(tabId)?.upcoming.url ?? BLANK_URL;
             pages.release(tabId);
@@ -121,6 +136,12 @@ export class Navigator {
         void this.abandon(page.tabId);
     }
 
+    /** For a frame's document that is about to be fetched. */
+    expectFrame(page: LivePage, visit: Visit, { url, method }: Pick<ResourceRequest, 'url' | 'method'>): void {
+        this.setup.expectFrame(page, visit, originOf(url));
+        this.events.emit('frameRequested', page, url, method);
+    }
+
     /** On Android this is the only word of form posts, reloads and steps through history. */
     async judgeDocument(page: LivePage, { url, method, hasGesture }: ResourceRequest): Promise<RequestAnswer> {
         if (!this.admit({ page, url, method, hasGesture, isRedirect: false, byApp: false, isUnderWay: true })) {
@@ -138,7 +159,7 @@ export class Navigator {
         }
         if (page && !isMainFrame && isWebUrl(details.url) && this.port.capabilities.blocking === 'ruleLists') {
             // With no request hook, this is the only chance to have a frame's scripts in place before it starts.
-            this.setup.expectFrame(page, page.current, originOf(details.url));
+            this.expectFrame(page, page.current, details);
             return this.setup.apply(page).then(() => ({ allow: true }));
         }
         if (!isMainFrame) {

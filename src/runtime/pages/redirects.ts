@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { BLANK_URL, hostOf, siteOf } from '../../core/address/url';
+import { BLANK_URL, hostOf, isSameSite } from '../../core/address/url';
 import { withInput } from '../../core/bridge';
 import type { RedirectOrder } from '../../core/redirect';
 import redirectScript from '../../generated/redirect';
@@ -83,8 +83,13 @@ export class Redirects {
         }
     }
 
+    /** Whether the app began the navigation that is on its way. */
+    isByApp(page: LivePage): boolean {
+        return this.journeys.get(page)?.byApp === true;
+    }
+
     async carryOut({ page, url: from }: Navigation, to: string): Promise<void> {
-        if (this.journeys.get(page)?.byApp) {
+        if (this.isByApp(page)) {
             return this.load(page, to);
         }
         const detour: Detour = { from, to, isViaBlank: false };
@@ -117,12 +122,11 @@ export class Redirects {
     private order(page: LivePage, url: string): Promise<void> {
         const { origin, url: shownUrl } = page.current;
         const { firstUrl = url, keptToHost = false } = this.journeys.get(page) ?? {};
-        const isOwnSite = siteOf(hostOf(origin)) === siteOf(hostOf(url));
         const order: RedirectOrder = {
             url,
             firstUrl,
             keptToHost: keptToHost && hostOf(url) === hostOf(firstUrl),
-            strangerOrigin: shownUrl === BLANK_URL ? 'null' : isOwnSite ? null : origin,
+            strangerOrigin: shownUrl === BLANK_URL ? 'null' : isSameSite(origin, url) ? null : origin,
         };
         return this.parts.port.commands.run(page.tabId, withInput(redirectScript, order));
     }

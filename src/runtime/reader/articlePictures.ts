@@ -1,5 +1,5 @@
 import { Semaphore } from 'async-mutex';
-import { hostOf, originOf, parseUrl, siteOf } from '../../core/address/url';
+import { isSameSite, originOf, parseUrl } from '../../core/address/url';
 import type { Http } from '../../services/http';
 import type { FetchOptions } from '../http';
 import type { Web } from '../pages';
@@ -73,7 +73,7 @@ export class ArticlePictures {
                 if (!isOpen() || !mayFetchPicture(blocker, url, originOf(pageUrl), page?.incognito === true)) {
                     throw new Error('The picture is blocked');
                 }
-                isAtHome &&= siteOf(hostOf(url)) === siteOf(hostOf(pageUrl));
+                isAtHome &&= isSameSite(url, pageUrl);
                 const { Cookie, ...others } = await tab.beforeHop(url);
                 return isAtHome && Cookie ? { ...others, Cookie } : others;
             },

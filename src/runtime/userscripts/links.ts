@@ -1,4 +1,4 @@
-import { BLANK_URL, hostOf, siteOf, withoutHash } from '../../core/address/url';
+import { BLANK_URL, isSameSite, withoutHash } from '../../core/address/url';
 import { draftOf, ScriptRefusal } from '../../core/userscripts/script';
 import type { Web } from '../pages';
 import { asTab } from '../pages/asTab';
@@ -14,15 +14,15 @@ export function offerLinkedScripts({ navigator, port, pages }: Web, scripts: Use
     const foundToBePages = new WeakMap<LivePage, Set<string>>();
 
     async function offer({ page, url, byApp }: Navigation): Promise<void> {
-        const tab = asTab(port, { profile: page.profile, pageUrl: page.current.url });
+        const { origin, url: pageUrl } = page.current;
+        const tab = asTab(port, { profile: page.profile, pageUrl: byApp ? null : pageUrl });
         const hops = new Set<string>();
-        const ownSite = siteOf(hostOf(page.current.origin));
 
-        /** The web view hands out SameSite=Strict cookies too, which a link from another site must not carry. */
+        /** The fetch is unseen, and no server is told who began it, so another site's link gets no cookies at all. */
         async function beforeHop(hop: string): Promise<Record<string, string>> {
             hops.add(withoutHash(hop));
             const { Cookie, ...others } = await tab.beforeHop(hop);
-            const isAtHome = byApp || Array.from(hops).every(each => siteOf(hostOf(each)) === ownSite);
+            const isAtHome = byApp || Array.from(hops).every(each => isSameSite(each, origin));
             return isAtHome && Cookie ? { ...others, Cookie } : others;
         }
 

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { hostOf } from '../../../core/address/url';
+import { pairOf } from '../../../core/cookies';
 import type { WebViewPort } from '../../pages/port';
 import type { Runs } from '../runs';
 import type { HostAccess } from './access';
@@ -26,18 +27,14 @@ function asHeader(cookie: v.InferOutput<typeof Cookie>): string {
     return [`${name}=${value}`, `Path=${path}`, ...flags].filter(Boolean).join('; ');
 }
 
-/** GM_cookie, for the hosts that the script may contact. Android tells only a cookie's name and value. */
+/** GM_cookie, for the hosts that the script may contact. Only a cookie's name and value are known on every phone. */
 export function serveCookies({ commands }: WebViewPort, runs: Runs, access: HostAccess): void {
     runs.handle('listCookies', ['cookie'], Query, async (query, run) => {
         await access.require(run, query.url);
-        const header = await commands.cookieHeader(run.sender.page.profile, query.url);
-        const cookies = header
-            .split('; ')
-            .filter(Boolean)
-            .map(pair => {
-                const [name, ...value] = pair.split('=');
-                return { name, value: value.join('='), domain: hostOf(query.url) };
-            });
+        const cookies = (await commands.cookies(run.sender.page.profile, query.url)).map(cookie => {
+            const [name, ...value] = pairOf(cookie).split('=');
+            return { name, value: value.join('='), domain: hostOf(query.url) };
+        });
         return cookies.filter(({ name }) => name === (query.name ?? name));
     });
     runs.handle('setCookie', ['cookie'], Cookie, async (cookie, run) => {
