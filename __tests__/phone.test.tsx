@@ -57,5 +57,5 @@ test('the phone’s own entry renders the app, opens a page and answers for its 
         ['ad', { action: 'block' }],
         ['own', { action: 'allow' }],
     ]);
-    expect(await screen.findByLabelText('1 requests blocked', {}, PATIENCE)).toBeOnTheScreen();
+    expect(await screen.findByLabelText('1 request blocked', {}, PATIENCE)).toBeOnTheScreen();
 }, 400_000);
