@@ -12,9 +12,9 @@ interface Request {
     onText(text: string): unknown;
 }
 
-/** Each showing lays the whole reply out again, so a longer one is shown less often, to leave the thread free. */
+/** Each showing parses the whole reply again, so a longer one is shown less often, to leave the thread free. */
 function pauseBeforeShowing(text: string): number {
-    return 50 + text.length / 20;
+    return 50 + text.length / 80;
 }
 
 /** Reports a reply's text as it grows, and gives how it ended. It never rejects. */

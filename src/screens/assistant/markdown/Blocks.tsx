@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 // React Native's own would lose a sideways drag to the sheet.
@@ -117,12 +117,15 @@ function Block({ block }: BlockProps): ReactElement {
     }
 }
 
+/** A growing reply is parsed anew, but only its last block has changed. */
+const SettledBlock = memo(Block, (before, now) => JSON.stringify(before) === JSON.stringify(now));
+
 /** Parsed Markdown, as native views. */
 export function Blocks({ blocks }: BlocksProps): ReactElement {
     return (
         <View style={styles.blocks}>
             {blocks.map((block, i) => (
-                <Block key={i} block={block} />
+                <SettledBlock key={i} block={block} />
             ))}
         </View>
     );

@@ -1,5 +1,5 @@
 import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components';
@@ -11,6 +11,7 @@ import { Question } from './Question';
 import { Reply } from './Reply';
 
 const STRETCH = 12;
+const NONE: Message[] = [];
 
 /**
  * The thread. Its last exchange is at least as tall as the view and is scrolled to the top, so that a reply is read
@@ -18,9 +19,11 @@ const STRETCH = 12;
  */
 export function Messages(): ReactElement {
     const { t } = useTranslation();
-    const messages = useAppSelector(selectThread)?.messages ?? [];
+    const latest = useAppSelector(selectThread)?.messages ?? NONE;
+    // React renders a deferred value in slices, so a long reply does not hold the thread.
+    const messages = useDeferredValue(latest, NONE);
     const scroller = useRef<BottomSheetScrollViewMethods>(null);
-    const [first, setFirst] = useState(Math.max(0, messages.length - STRETCH));
+    const [first, setFirst] = useState(Math.max(0, latest.length - STRETCH));
     const [minHeight, setMinHeight] = useState(0);
     const scrolledFor = useRef('');
     const last = Math.max(0, messages.length - 2);
