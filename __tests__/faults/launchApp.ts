@@ -2,6 +2,7 @@ import { createNanoEvents } from 'nanoevents';
 import { DEMO_DEFAULTS } from '../../dev/app/demoDefaults';
 import { Phone } from '../../dev/app/phone';
 import { createStandIns } from '../../dev/app/standIns';
+import { createGoogle } from '../../dev/app/standIns/google';
 import { nodeCrypto } from '../../dev/host/crypto';
 import { createFiles } from '../../dev/host/files';
 import { NodeHttp } from '../../dev/host/http';
@@ -56,7 +57,8 @@ export async function launchApp(folder, beforeStart = () => {}) {
     await beforeStart({ database, sql });
     const standIns = createStandIns({ host, pictures: createNanoEvents(), setClient() {} }, phone);
     const logger = { ...standIns.logger, error: (what, cause) => errors.push(`${what}: ${cause}`) };
-    const app = createApp({ ...standIns, crashes: { onUncaught() {} }, http, logger, sql }, DEMO_DEFAULTS);
+    const services = { ...standIns, crashes: { onUncaught() {} }, google: createGoogle(http), http, logger, sql };
+    const app = createApp(services, DEMO_DEFAULTS);
     await app.started;
 
     const { dispatch, getState } = app.store;

@@ -1,9 +1,11 @@
+import { openHeadlessPhone } from '../../dev/headlessPhone';
 import { draftOf } from '../../src/core/userscripts/script';
 import { importBookmarks } from '../../src/store/library/bookmarkFiles';
 import { addBookmark, deleteBookmark } from '../../src/store/library/bookmarks';
 import { createGroup } from '../../src/store/tabs/groups';
 import { selectGroups, selectTab } from '../../src/store/tabs/selectors';
 import { closeTabs, openTab } from '../../src/store/tabs/thunks';
+import { scratchFolder } from '../support/files';
 import { script } from '../support/userscript';
 import { EXTRA_LIST, settled } from './launchApp';
 
@@ -27,6 +29,19 @@ async function visit(app, id) {
     app.tell('committed', { url });
     await app.runtime.visits.flush();
 }
+
+/** Lends `work` another phone, which has thirty bookmarks of one host. */
+async function onOtherPhone({ services }, host, work) {
+    const phone = await openHeadlessPhone(scratchFolder(), { http: services.http });
+    const urls = Array.from({ length: 30 }, (_, i) => `https://${host}/${i}`);
+    const link = { parentId: null, isFolder: false, createdAt: 1, updatedAt: 1 };
+    await phone.storage.bookmarks.put(
+        urls.map((url, position) => ({ ...link, id: `${host}-${position}`, title: url, url, position })),
+    );
+    return work(phone.sync).finally(phone.close);
+}
+
+const connectAndSync = sync => sync.connect().then(() => sync.syncNow());
 
 /** Each kind of write, in an order in which they can be made, and how to tell that it has been. */
 export const WRITES = {
@@ -101,9 +116,24 @@ export const WRITES = {
             ),
         holds: async ({ runtime }) => (await runtime.assistant.chats.open('chat'))?.messages[0].text === 'Why?',
     },
+    'merging a backup': {
+        async make(app) {
+            const { backup } = app.runtime.sync;
+            const text = await onOtherPhone(app, 'backed-up.example', sync => sync.backup.write(['bookmarks']));
+            await backup.merge(await backup.read(text), ['bookmarks']);
+        },
+        holds: async app => (await bookmarksAt(app, 'backed-up.')).length === 30,
+    },
     'a download': {
         make: ({ runtime }) => runtime.downloads.start({ url: FILE, pageUrl: null, incognito: false }),
         holds: ({ runtime }) => runtime.downloads.all.value.some(({ url }) => url === FILE),
+    },
+    'a sync': {
+        async make(app) {
+            await onOtherPhone(app, 'synced.example', connectAndSync);
+            await connectAndSync(app.runtime.sync);
+        },
+        holds: async app => (await bookmarksAt(app, 'synced.')).length === 30,
     },
 };
 
