@@ -39,6 +39,7 @@ module.exports = {
             ...shared,
             displayName: 'phone',
             preset: '@react-native/jest-preset',
+            transform: { '\\.(m?js|tsx?)$': '<rootDir>/__tests__/support/likeMetro.js' },
             resolver: 'react-native-reanimated/jest/resolver.js',
             testMatch: ['<rootDir>/__tests__/**/*.test.tsx'],
             setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/__tests__/support/libraryMocks.ts'],

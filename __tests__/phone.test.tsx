@@ -7,6 +7,10 @@ const PATIENCE = { timeout: 60_000 };
 const webView = nativeSide('WinnowWebView');
 const http = nativeSide('WinnowHttp');
 
+const LATER_LIBRARIES =
+    /node_modules\/(@gorhom\/bottom-sheet|@mhpdev|@noble|@shopify|diff|html5parser|markdown-parser|qr|react-native-(blob-util|notify-kit|vision-camera))\//;
+const LATER_SCREENS = /src\/screens\/.*(Sheet|(?<!Browser)Screen)\.tsx$/;
+
 // The app has no way to stop, and its daily timers would keep Jest waiting.
 const timers = [];
 const startTimer = setTimeout;
@@ -17,7 +21,7 @@ function signal(kind, body, questionId = '') {
     return act(async () => webView.onSignal.mock.calls[0][0]({ kind, body, questionId }));
 }
 
-test('the phone’s own entry renders the app, opens a page and answers for its requests', async () => {
+test('the phone’s own entry loads only its first screen, opens a page and answers for its requests', async () => {
     webView.capabilities.mockResolvedValue({
         blocking: 'requestHook',
         scriptsByOrigin: true,
@@ -35,6 +39,9 @@ test('the phone’s own entry renders the app, opens a page and answers for its 
     render(<Root />);
 
     const address = await screen.findByLabelText('Search or type an address', {}, PATIENCE);
+    const loaded = Object.keys(require.cache).map(path => path.replaceAll('\\', '/'));
+    expect(loaded).toContainEqual(expect.stringContaining('BrowserScreen'));
+    expect(loaded.filter(path => LATER_LIBRARIES.test(path) || LATER_SCREENS.test(path))).toEqual([]);
     await screen.findByText(/rules from 7 lists/, {}, PATIENCE);
     expect(http.send.mock.calls[0][1].url).toBe('https://easylist.to/easylist/easylist.txt');
     fireEvent(address, 'focus');

@@ -2,15 +2,11 @@ import { NativeModules, TurboModuleRegistry } from 'react-native';
 import { nativeSide } from './nativeSide';
 
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
-jest.mock('react-native-vision-camera', () => ({}));
 jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
-jest.mock('@mhpdev/react-native-speech', () => require('@mhpdev/react-native-speech/jest'));
 jest.mock('react-native-device-info', () => require('react-native-device-info/jest/react-native-device-info-mock'));
-jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'));
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest'));
 jest.mock('@react-native-clipboard/clipboard', () => require('@react-native-clipboard/clipboard/jest/clipboard-mock'));
-jest.mock('react-native-blob-util', () => ({ fs: { dirs: { CacheDir: '/cache', DocumentDir: '/documents' } } }));
 
 // It ships no mock, and has the calls of async-storage.
 jest.mock('react-native-encrypted-storage', () =>

@@ -1,6 +1,6 @@
 import { errorCodes, isErrorWithCode, keepLocalCopy, pick, saveDocuments } from '@react-native-documents/picker';
-import BlobUtil from 'react-native-blob-util';
 import type { Documents } from '../services/documents';
+import { fileSystem } from './onFirstUse';
 
 export function nullIfCancelled(error: unknown): null {
     if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
@@ -25,17 +25,17 @@ export const documents: Documents = {
         const path = decodeURIComponent(copy.localUri.replace(/^file:(\/\/)?/, ''));
         try {
             // A cloud provider may not have known the size.
-            const isTooLarge = Number((await BlobUtil.fs.stat(path)).size) > byteLimit;
+            const isTooLarge = Number((await fileSystem().stat(path)).size) > byteLimit;
             return isTooLarge
                 ? 'tooLarge'
-                : { name: file.name ?? '', base64: await BlobUtil.fs.readFile(path, 'base64') };
+                : { name: file.name ?? '', base64: await fileSystem().readFile(path, 'base64') };
         } finally {
-            await BlobUtil.fs.unlink(path);
+            await fileSystem().unlink(path);
         }
     },
     async save(fileName, mimeType, text) {
-        const path = `${BlobUtil.fs.dirs.CacheDir}/${fileName}`;
-        await BlobUtil.fs.writeFile(path, text, 'utf8');
+        const path = `${fileSystem().dirs.CacheDir}/${fileName}`;
+        await fileSystem().writeFile(path, text, 'utf8');
         try {
             const options = { sourceUris: [encodeURI(`file://${path}`)], fileName, mimeType, copy: true };
             const [saved] = (await saveDocuments(options).catch(nullIfCancelled)) ?? [];
@@ -44,7 +44,7 @@ export const documents: Documents = {
             }
             return saved !== undefined;
         } finally {
-            await BlobUtil.fs.unlink(path);
+            await fileSystem().unlink(path);
         }
     },
 };

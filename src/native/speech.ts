@@ -1,6 +1,7 @@
-import Engine, { type EventProps } from '@mhpdev/react-native-speech';
+import type { EventProps } from '@mhpdev/react-native-speech';
 import { type EventSubscription, Platform } from 'react-native';
 import type { Speech } from '../services/speech';
+import { speechEngine } from './onFirstUse';
 
 /** On iOS the usual pace is 0.5, and 1 is about four times that. */
 function rateOf(speed: number): number {
@@ -10,21 +11,24 @@ function rateOf(speed: number): number {
 export const speech: Speech = {
     async languages() {
         // It rejects on a phone that has no engine at all.
-        const voices = await Engine.getAvailableVoices().catch(() => []);
+        const voices = await speechEngine()
+            .getAvailableVoices()
+            .catch(() => []);
         return voices.map(voice => voice.language);
     },
 
     async speak({ text, language, speed }, signal) {
-        while (!signal.aborted && (await Engine.isSpeaking())) {
+        const engine = speechEngine();
+        while (!signal.aborted && (await engine.isSpeaking())) {
             // On Android the library never starts what it is given while the engine is busy, as it is just after a stop.
         }
         if (signal.aborted) {
             return;
         }
-        const id = Engine.speak(text, { ...(language && { language }), rate: rateOf(speed), silentMode: 'ignore' });
+        const id = engine.speak(text, { ...(language && { language }), rate: rateOf(speed), silentMode: 'ignore' });
         const subscriptions: Pick<EventSubscription, 'remove'>[] = [];
         await new Promise<void>((resolve, reject) => {
-            const stop = (): void => resolve(Engine.stop());
+            const stop = (): void => resolve(engine.stop());
             const fail = (): void => reject(new Error('The speech engine gave up an utterance'));
             const ifOurs = (act: () => void) => (event: EventProps) => {
                 id.then(ours => ours === event.id && act(), reject);
@@ -32,9 +36,9 @@ export const speech: Speech = {
             id.catch(reject);
             signal.addEventListener('abort', stop);
             subscriptions.push(
-                Engine.onFinish(ifOurs(resolve)),
-                Engine.onStopped(ifOurs(fail)),
-                Engine.onError(ifOurs(fail)),
+                engine.onFinish(ifOurs(resolve)),
+                engine.onStopped(ifOurs(fail)),
+                engine.onError(ifOurs(fail)),
                 { remove: () => signal.removeEventListener('abort', stop) },
             );
         }).finally(() => subscriptions.forEach(subscription => subscription.remove()));

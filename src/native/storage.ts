@@ -1,15 +1,15 @@
 import { type DB, open, type SQLBatchTuple } from '@op-engineering/op-sqlite';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Mutex } from 'async-mutex';
-import BlobUtil from 'react-native-blob-util';
 import type { KeyValues, Sql, SqlRow } from '../services/storage';
+import { fileSystem } from './onFirstUse';
 
 /** The journal goes first: left behind, it would be taken for that of the next database of this name. */
 async function moveDatabase(path: string, newName: string): Promise<void> {
     const folder = path.slice(0, path.lastIndexOf('/'));
     for (const suffix of ['-journal', '']) {
-        if (await BlobUtil.fs.exists(path + suffix)) {
-            await BlobUtil.fs.mv(path + suffix, `${folder}/${newName}${suffix}`);
+        if (await fileSystem().exists(path + suffix)) {
+            await fileSystem().mv(path + suffix, `${folder}/${newName}${suffix}`);
         }
     }
 }

@@ -4,6 +4,9 @@ import type { PageViewProps, WebView, WebViewCapabilities } from '../services/we
 import type { Question, QuestionKind, WebViewEvents } from '../services/webViewClient';
 import NativeWebView from './specs/NativeWinnowWebView';
 
+/** The library wraps a lone name in a list only on iOS. Android casts it to one, and would crash. */
+const NO_DETECTORS: 'none'[] = ['none'];
+
 /** With a `tabId`, the patched library hands its view to our own native code, and none of its events fire. */
 function PageView({ tabId, profile, popupId, visible }: PageViewProps): ReactElement {
     useEffect(() => {
@@ -20,8 +23,7 @@ function PageView({ tabId, profile, popupId, visible }: PageViewProps): ReactEle
             allowsAirPlayForMediaPlayback
             // Left on, each view puts back the status bar's style of its own first moment whenever a window appears.
             autoManageStatusBarEnabled={false}
-            // The library wraps a lone name in a list only on iOS. Android casts this to one, and would crash.
-            dataDetectorTypes={['none']}
+            dataDetectorTypes={NO_DETECTORS}
             geolocationEnabled
             javaScriptCanOpenWindowsAutomatically
             thirdPartyCookiesEnabled={false}

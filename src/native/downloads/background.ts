@@ -1,17 +1,14 @@
 import { Mutex } from 'async-mutex';
 import { Platform } from 'react-native';
-import notifications, {
-    AndroidForegroundServiceType,
-    AndroidImportance,
-    AndroidVisibility,
-} from 'react-native-notify-kit';
+import { AndroidForegroundServiceType, AndroidImportance, AndroidVisibility } from 'react-native-notify-kit';
 import type { Background, OngoingWork } from '../../services/background';
+import { notifications } from '../onFirstUse';
 import Native from '../specs/NativeWinnowDownloads';
 
 const ID = 'downloads';
 
 async function notify({ title, text, progress }: OngoingWork): Promise<void> {
-    await notifications.displayNotification({
+    await notifications().displayNotification({
         id: ID,
         // The library reads these as HTML. A file's name has no angle brackets, but it can have an ampersand.
         title: title.replace(/&/g, '&amp;'),
@@ -40,12 +37,14 @@ function createForegroundService(): Background {
     let endTask = (): void => {};
 
     async function prepare(name: string): Promise<void> {
-        notifications.registerForegroundService(() => task ?? Promise.resolve());
-        notifications.onBackgroundEvent(async () => {});
-        await notifications.createChannel({ id: ID, name, importance: AndroidImportance.LOW, vibration: false });
+        notifications().registerForegroundService(() => task ?? Promise.resolve());
+        notifications().onBackgroundEvent(async () => {});
+        await notifications().createChannel({ id: ID, name, importance: AndroidImportance.LOW, vibration: false });
         isPrepared = true;
         // The service runs whatever the answer is, so it does not wait for one.
-        notifications.requestPermission().catch(() => {});
+        notifications()
+            .requestPermission()
+            .catch(() => {});
     }
 
     return {
@@ -59,7 +58,7 @@ function createForegroundService(): Background {
             inOrder.runExclusive(async () => {
                 endTask();
                 task = null;
-                await notifications.stopForegroundService();
+                await notifications().stopForegroundService();
             }),
     };
 }

@@ -1,9 +1,9 @@
 import { pickDirectory } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
-import BlobUtil from 'react-native-blob-util';
 import { PERMISSIONS, requestMultiple } from 'react-native-permissions';
 import type { Files, SavedFile } from '../../services/files';
 import { nullIfCancelled } from '../documents';
+import { fileSystem } from '../onFirstUse';
 import Native from '../specs/NativeWinnowDownloads';
 
 const ANDROID_10 = 29;
@@ -11,9 +11,9 @@ const ANDROID_10 = 29;
 export const files: Files = {
     partPath: id => Native.partPath(id),
     partSizes: async () => ({ ...(await Native.partSizes()) }),
-    resetPart: async id => BlobUtil.fs.writeFile(await Native.partPath(id), '', 'utf8'),
+    resetPart: async id => fileSystem().writeFile(await Native.partPath(id), '', 'utf8'),
     async appendToPart(id, base64) {
-        await BlobUtil.fs.appendFile(await Native.partPath(id), base64, 'base64');
+        await fileSystem().appendFile(await Native.partPath(id), base64, 'base64');
     },
     flushPart: id => Native.flushPart(id),
     removePart: id => Native.removePart(id),
