@@ -31,7 +31,11 @@ export class Scripts {
 
     constructor(private readonly tab: Tab) {
         const { session } = tab;
-        session.on('Runtime.executionContextCreated', ({ context }) => this.contexts.set(context.id, context));
+        // A phone has none of the empty documents through which a history is restored, so their scripts go unheard.
+        session.on(
+            'Runtime.executionContextCreated',
+            ({ context }) => tab.loads.isRestoring || this.contexts.set(context.id, context),
+        );
         session.on('Runtime.executionContextDestroyed', ({ executionContextId }) =>
             this.contexts.delete(executionContextId),
         );
