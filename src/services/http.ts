@@ -19,7 +19,7 @@ export interface HttpHead {
 
 /** A body is pulled piece by piece, one call at a time. A body that was cut short rejects. */
 export interface HttpBody {
-    /** The next piece as UTF-8 text, or null at the end. */
+    /** The next piece as UTF-8 text, or null at the end. On iOS a NUL becomes U+FFFD. */
     readText(): Promise<string | null>;
     /** The next piece in base64, or null at the end. Each piece is encoded by itself. */
     readBase64(): Promise<string | null>;
