@@ -3,6 +3,7 @@ import { isWebUrl } from '../../core/address/url';
 import { keptPageOf, type Thread } from '../../core/assistant/chat';
 import type { AiModel } from '../../core/assistant/model';
 import { chatUrlOf } from '../../core/assistant/pageCopy';
+import { LAST_RESULT_ONLY } from '../lastResultOnly';
 import { selectShownUrl } from '../pages/selectors';
 import { selectShowsSite } from '../pageTools/selectors';
 import { selectActiveTab, selectIsIncognito } from '../tabs/selectors';
@@ -25,8 +26,10 @@ export function selectModel(state: State): AiModel | undefined {
 }
 
 /** The page in view, as its chat would name it. Null where no site shows. */
-export const selectPageUrl = createSelector([selectShownUrl, selectShowsSite], (url, showsSite) =>
-    showsSite && isWebUrl(url) ? chatUrlOf(url) : null,
+export const selectPageUrl = createSelector(
+    [selectShownUrl, selectShowsSite],
+    (url, showsSite) => (showsSite && isWebUrl(url) ? chatUrlOf(url) : null),
+    LAST_RESULT_ONLY,
 );
 
 /** A chat keeps to one page. Away from that page, the copy that it kept stands in. */

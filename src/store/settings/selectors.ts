@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { SITE_DEFAULTS } from '../../constants/defaults';
 import { originOf } from '../../core/address/url';
 import { overridesFor } from '../../core/sites';
+import { LAST_RESULT_ONLY } from '../lastResultOnly';
 import { selectShownUrl } from '../pages/selectors';
 import { selectActiveTab } from '../tabs/selectors';
 import type { State } from '../types';
@@ -13,4 +14,5 @@ export const selectActiveSite = createSelector(
         const origin = originOf(url);
         return { origin, incognito, settings: { ...SITE_DEFAULTS, ...overridesFor(all, origin, incognito) } };
     },
+    LAST_RESULT_ONLY,
 );

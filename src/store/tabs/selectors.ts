@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { Tab } from '../../core/tabs/tab';
+import { LAST_RESULT_ONLY } from '../lastResultOnly';
 import type { State } from '../types';
 import { groupsAdapter, tabsAdapter } from './slice';
 
@@ -32,4 +33,5 @@ export const selectRecentTabs = createSelector([selectTabsOfKind], all =>
 export const selectShownIds = createSelector(
     [(state: State) => state.tabs.split, (state: State) => state.tabs.activeId],
     (split, activeId): string[] => (split ? [...split] : activeId === null ? [] : [activeId]),
+    LAST_RESULT_ONLY,
 );
