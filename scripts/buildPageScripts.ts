@@ -13,7 +13,10 @@ runTool(async () => {
         bundle: true,
         minify: true,
         write: false,
-        format: 'iife',
+        format: 'esm',
+        // esbuild's own wrapper leaves "use strict" outside, where it is lost once the script is put into a block.
+        banner: { js: '(()=>{"use strict";' },
+        footer: { js: '})();' },
         target: ['chrome100', 'safari16.4'],
     });
     mkdirSync(OUTPUT, { recursive: true });
