@@ -30,6 +30,8 @@ export interface BridgePush {
 export interface Handoffs {
     cosmetics: CosmeticUpdate;
     procedures: RunProcedures;
+    /** Says only that some are switched on. */
+    userscripts: null;
 }
 
 /** A bundled page script, called with its one JSON argument, which it knows as `INPUT`. */

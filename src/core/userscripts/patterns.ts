@@ -42,7 +42,12 @@ export function fitsGlob(glob: string, text: string): boolean {
 }
 
 function fitsHost(glob: string, host: string, isSuffix: SuffixTest): boolean {
-    if (!glob.endsWith('.tld')) {
+    const hasAnySuffix = glob.endsWith('.tld');
+    // Nearly every pattern is for some other site, which this tells at once.
+    if (!host.includes(glob.slice(glob.lastIndexOf('*') + 2, hasAnySuffix ? -'tld'.length : undefined))) {
+        return false;
+    }
+    if (!hasAnySuffix) {
         return fitsGlob(glob, host) || (glob.startsWith('*.') && fitsGlob(glob.slice(2), host));
     }
     const labels = host.split('.');

@@ -8,6 +8,7 @@ import { reportNewWindowLinks } from '../gestures/newWindowLinks';
 import { reportPulls } from '../gestures/pullToRefresh';
 import { reportActivity } from '../reportActivity';
 import { reportIcon } from '../reportIcon';
+import { reloadIfMissed } from '../userscripts/reloadIfMissed';
 
 const frame = openFrame();
 
@@ -19,4 +20,5 @@ handOverFiles(frame);
 reportLongPresses(frame);
 reportNewWindowLinks(frame);
 reportPulls(frame);
+reloadIfMissed(frame);
 noteDepartures();

@@ -34,13 +34,6 @@ function startScripts(): void {
     forEach(starters, start => start());
 }
 
-async function reloadIfMissed(): Promise<void> {
-    if (url.startsWith('http') && (await frame.bridge.call<boolean>('scripts.missed', url).catch(() => false))) {
-        // The app cannot tell whether a frame came from a form. Replacing it sends none again.
-        return window === top || location.hash ? location.reload() : location.replace(url);
-    }
-}
-
 Reflect.set(globalThis, INTAKE_NAME, {
     ticket: (ticket: Ticket) => tickets.set(ticket.serial, ticket),
     code: (manifest: Manifest, body: ScriptBody) => codes.set(manifest.serial, { manifest, body }),
@@ -49,9 +42,5 @@ addEventListener('error', noteSyntaxError);
 frame.onStart(() => {
     Reflect.deleteProperty(globalThis, INTAKE_NAME);
     removeEventListener('error', noteSyntaxError);
-    if (INPUT === 'page') {
-        // By then the scripts of both worlds have told the app that they are here.
-        setTimeout(reloadIfMissed);
-    }
     startScripts();
 });

@@ -1,10 +1,11 @@
 import { originOf } from '../../core/address/url';
-import { withInput } from '../../core/bridge';
+import { handoffScript } from '../../core/bridge';
 import { powersOf } from '../../core/userscripts/grants';
 import type { Header } from '../../core/userscripts/header';
 import { addressTest } from '../../core/userscripts/hosts';
 import { packageCode, packageTicket } from '../../core/userscripts/packaging';
 import { fitsGlob, originRulesOf, type Pattern } from '../../core/userscripts/patterns';
+import { INTAKE_NAME } from '../../core/userscripts/protocol';
 import { isActive, type Userscript } from '../../core/userscripts/script';
 import { wantsIsolation } from '../../core/userscripts/world';
 import pageRuntime from '../../generated/userscripts';
@@ -41,6 +42,17 @@ const AHEAD = { scripts: 8, size: 200_000 };
 /** Values are registered anew after each change. A script with more than this waits for them instead. */
 const TICKET_VALUES_LIMIT = 250_000;
 
+const WORLDS: World[] = ['page', 'isolated'];
+/** While one registration replaces another, a document can get both. */
+const RUNTIME = `if (!globalThis.${INTAKE_NAME}) {${pageRuntime}\n}`;
+/** Has each frame ask whether it started without its scripts. */
+const ANNOUNCEMENT: WantedScript = {
+    id: 'userscripts',
+    world: 'page',
+    origins: ['*'],
+    source: () => handoffScript('userscripts', null),
+};
+
 /** Registers scripts with the tabs that may need them, and for their own origins only. */
 export class Injection implements SetupSource {
     private readonly prepared = new WeakMap<Header, Prepared>();
@@ -69,12 +81,8 @@ export class Injection implements SetupSource {
         const { origins } = this.expect(visit, visit.url);
         visit.frameOrigins.forEach(origin => this.expect(visit, `${origin}/`));
         const wanted = this.active.filter(each => this.ahead.has(each) || origins.has(each));
-        // The page's world always has the runtime, which reports a frame that started without its scripts.
-        const worlds = new Set<World>(['page', ...wanted.map(each => each.world)]);
-        const runtimes = Array.from(worlds, (world): WantedScript => {
-            return { id: `userscripts ${world}`, world, origins: ['*'], source: () => withInput(pageRuntime, world) };
-        });
-        return [...runtimes, ...wanted.flatMap(each => this.registrations(page, each, origins.get(each) ?? []))];
+        const byWorld = WORLDS.map(world => wanted.filter(each => each.world === world)).filter(all => all.length > 0);
+        return [ANNOUNCEMENT, ...byWorld.flatMap(ofWorld => this.withRuntime(page, ofWorld, origins))];
     }
 
     /** Takes note of a document of the visit. The tab's next setup covers it. */
@@ -125,10 +133,19 @@ export class Injection implements SetupSource {
         return prepared;
     }
 
-    private registrations(page: LivePage, prepared: Prepared, seenOrigins: Iterable<string>): WantedScript[] {
+    /** The runtime goes only where a script may run. It has to come first, so when it changes they all do. */
+    private withRuntime(page: LivePage, ofWorld: Prepared[], seenOrigins: Needs['origins']): WantedScript[] {
+        const seen = ofWorld.map(each => Array.from(seenOrigins.get(each) ?? []));
+        const origins = ofWorld.map((each, i) => each.originRules.concat(seen[i]));
+        const id = `userscripts ${ofWorld.map((each, i) => `${each.serial} ${seen[i]}`)}`;
+        return [
+            { id, world: ofWorld[0].world, origins: Array.from(new Set(origins.flat())), source: () => RUNTIME },
+            ...ofWorld.flatMap((each, i) => this.registrations(page, each, origins[i], id)),
+        ];
+    }
+
+    private registrations(page: LivePage, prepared: Prepared, origins: string[], runtimeId: string): WantedScript[] {
         const { script, serial, world } = prepared;
-        const seen = Array.from(seenOrigins);
-        const origins = [...prepared.originRules, ...seen];
         const store = this.values.of(script.id, page.incognito);
         const hasValues = prepared.startsWithValues && store.size <= TICKET_VALUES_LIMIT;
         const code = (): string => packageCode(script, serial, page.incognito, this.crypto.randomHex(16));
@@ -140,8 +157,8 @@ export class Injection implements SetupSource {
                 values: hasValues ? store.whole : null,
             });
         return [
-            { id: `userscript ${serial} ${seen}`, world, origins, source: code },
-            { id: `ticket ${serial} ${seen} ${hasValues && store.revision}`, world, origins, source: ticket },
+            { id: `code ${serial} of ${runtimeId}`, world, origins, source: code },
+            { id: `ticket ${serial} ${hasValues && store.revision} of ${runtimeId}`, world, origins, source: ticket },
         ];
     }
 
