@@ -53,6 +53,7 @@ test.each([
     ['an error status', 'status', c => c.text('||new.example^', 503)],
     ['an empty body', 'empty', c => c.text('\n')],
     ['a captive portal', 'notAList', c => c.html('<!doctype html>\n<h1>Sign in</h1>\nnew.example')],
+    ['bytes that are no text', 'notAList', c => c.body(Buffer.from('\xff\xfe\n||new.example^', 'latin1'))],
     ['comments alone', 'notAList', c => c.text('! Moved elsewhere')],
     ['a cut-off body', 'network', cutOff(1000)],
     ['an announced 50 MB', 'tooLarge', cutOff(LIST_SIZE_LIMIT + 1)],

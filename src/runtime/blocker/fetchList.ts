@@ -12,8 +12,8 @@ interface ListFile {
     etag: string | null;
 }
 
-/** A captive portal answers every address with its own page. */
-const NOT_A_LIST = /^\s*(<|\{\s*")|\0/;
+/** A captive portal answers every address with its own page. U+FFFD stands for bytes that are no text. */
+const NOT_A_LIST = /^\s*(<|\{\s*"|\ufffd)|\0/;
 const FILE_LIMIT = 100;
 
 class Unusable extends Error {
