@@ -24,7 +24,7 @@ test('acceptance 9: after two minutes in the background the app is locked, and t
     phone,
 }) => {
     await phone.tap('Menu', 'Settings');
-    await expect(phone.text('The app lock is off')).toBeVisible();
+    await expect(phone.screen.getByLabel('App lock: off')).toBeVisible();
     await phone.photograph('lock-in-settings');
     await phone.tap('App lock');
     await phone.photograph('lock-off');

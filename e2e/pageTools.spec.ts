@@ -143,7 +143,7 @@ test('the text size shows at once, and is kept', async ({ phone }) => {
     };
     await phone.visit('forum.localhost');
     const usual = await phone.page.evaluate(lineHeight);
-    await phone.tap('Menu', 'Text size');
+    await phone.tap('Menu', 'Settings', 'Text size');
     for (const percent of ['110%', '125%', '150%']) {
         await phone.tap('Raise: Text size');
         await expect(phone.text(percent)).toBeVisible();
@@ -152,6 +152,6 @@ test('the text size shows at once, and is kept', async ({ phone }) => {
     await phone.photograph('text-size');
     await phone.start();
     await phone.page.expect(lineHeight).toBeGreaterThan(usual * 1.4);
-    await phone.tap('Menu', 'Text size', 'Reset');
+    await phone.tap('Menu', 'Settings', 'Text size', 'Reset');
     await phone.page.expect(lineHeight).toBe(usual);
 });

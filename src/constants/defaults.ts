@@ -30,7 +30,6 @@ export const DEFAULTS: Defaults = {
             'split',
             'incognito',
             'scan',
-            'textSize',
             'siteSettings',
             'settings',
         ],

@@ -59,7 +59,7 @@ export const assistant = {
     },
     models: {
         title: 'Models',
-        subtitle: 'Keys stay in this phone’s secure storage',
+        subtitle: 'Keys stay in secure storage',
         picker: 'Model: {{name}}',
         none: 'No model',
         count_zero: 'Add one with your own key',

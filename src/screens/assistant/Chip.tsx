@@ -41,7 +41,7 @@ export function Chip({ text, label = text, icon, endIcon, isOn, onPress }: ChipP
 
 const styles = StyleSheet.create({
     // Chips shrink in proportion to their width, so an unbounded one would crush its neighbour.
-    target: { maxWidth: 200, flexShrink: 1, justifyContent: 'center' },
+    target: { minWidth: 88, maxWidth: 200, flexShrink: 1, justifyContent: 'center' },
     face: {
         minHeight: 34,
         flexDirection: 'row',
@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
         borderColor: 'transparent',
         borderRadius: RADIUS.control,
     },
-    text: { flexShrink: 1 },
+    text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -48,12 +48,6 @@ export function ProtectionsCard(): ReactElement {
                     </View>
                 ))}
             </View>
-            {/* It is not counted with the others, since going without it is nothing to warn of. */}
-            <Row
-                icon={settings.lockEnabled ? 'lock' : 'unlocked'}
-                iconTone={settings.lockEnabled ? 'accent' : 'muted'}
-                title={t(settings.lockEnabled ? 'lock.isOn' : 'lock.isOff')}
-            />
         </Rows>
     );
 }
