@@ -40,7 +40,7 @@ function filesHolding(phone: Phone, text: string) {
     return readdirSync(folder).filter(name => name.endsWith('.db') && readFileSync(join(folder, name)).includes(text));
 }
 
-test('with no model Summarise opens the manager and then goes on; summarising again reopens the chat', async ({
+test('acceptance 5: with no model Summarise opens the manager and then goes on; summarising again reopens the chat', async ({
     phone,
     sites,
 }) => {
@@ -101,7 +101,7 @@ test('with no model Summarise opens the manager and then goes on; summarising ag
     expect(filesHolding(phone, 'Sandpiper')).toEqual([]);
 });
 
-test('a wrong key, a rate limit, a cut stream, no network and a killed app each fail with Retry', async ({
+test('acceptance 6: a wrong key, a rate limit, a cut stream, no network and a killed app each fail with Retry', async ({
     phone,
     sites,
 }) => {
