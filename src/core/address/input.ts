@@ -7,7 +7,7 @@ const RESERVED_SUFFIX = /\.(test|example)$/;
 const LONE_SURROGATE = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
 
 /** `template` has `%s` where the terms go. */
-export function searchUrl(terms: string, template: string): string {
+function searchUrl(terms: string, template: string): string {
     return template.split('%s').join(encodeURIComponent(terms.replace(LONE_SURROGATE, '$1')));
 }
 

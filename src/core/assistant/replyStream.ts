@@ -10,7 +10,7 @@ export interface Reply {
 }
 
 /** In characters. Each is several times what a model writes. */
-export const REPLY_LIMIT = 200_000;
+const REPLY_LIMIT = 200_000;
 const EVENT_LIMIT = 1_000_000;
 const ERROR_LIMIT = 20_000;
 

@@ -1,9 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog, Row, Rows, Sheet, SheetHeading, TextDialog } from '../../components';
+import { ConfirmDialog, Row, Rows, Sheet, SheetHeading } from '../../components';
 import type { IconName } from '../../constants/icons';
 import { displayUrl } from '../../core/address/display';
-import { typedAddress } from '../../core/address/input';
 import { type Download, isMadeByPage } from '../../core/downloads/download';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import { useAttempt } from '../../hooks/useStore';
@@ -11,6 +10,7 @@ import { deleteWithFile } from '../../store/downloads/thunks';
 import { failureText } from '../../store/downloads/wording';
 import { notice } from '../../store/notice/slice';
 import type { Thunk } from '../../store/types';
+import { AddressDialog } from '../address/AddressDialog';
 import { DownloadFacts } from './DownloadFacts';
 import { mainActionOf } from './mainAction';
 import { useClearedNotice } from './useClearedNotice';
@@ -57,21 +57,16 @@ export function DownloadSheet({ download, onClose }: DownloadSheetProps): ReactE
         });
     }
 
-    async function replaceLink(text: string): Promise<string | boolean> {
-        const address = typedAddress(text);
-        if (address === null) {
-            return t('common.notAnAddress');
-        }
+    async function replaceLink(address: string): Promise<string | boolean> {
         const failure = await downloads.replaceLink(id, address).catch(() => ({ reason: 'storage' }) as const);
         return failure === null || failureText(failure, t);
     }
 
     if (dialog === 'link') {
         return (
-            <TextDialog
+            <AddressDialog
                 title={t('downloads.replaceLink')}
                 label={t('downloads.newAddress')}
-                content="address"
                 confirmLabel={t('downloads.resume')}
                 onSubmit={replaceLink}
                 onClose={onClose}

@@ -3,9 +3,7 @@ import dayjs from 'dayjs';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, ConfirmDialog, EmptyCard, IconButton, LongList, Screen, TextDialog } from '../../components';
-import { typedAddress } from '../../core/address/input';
-import { isWebUrl } from '../../core/address/url';
+import { Button, ConfirmDialog, EmptyCard, IconButton, LongList, Screen } from '../../components';
 import { type Download, hasEnded } from '../../core/downloads/download';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import { useAppSelector, useAttempt } from '../../hooks/useStore';
@@ -13,6 +11,7 @@ import { selectDownloads, selectDownloadSpeed } from '../../store/downloads/sele
 import { speedText } from '../../store/downloads/wording';
 import { selectIsIncognito } from '../../store/tabs/selectors';
 import { SPACE } from '../../theme/tokens';
+import { AddressDialog } from '../address/AddressDialog';
 import { DownloadRow } from './DownloadRow';
 import { DownloadSheet } from './DownloadSheet';
 import { OfferedDownload } from './OfferedDownload';
@@ -47,11 +46,7 @@ export function DownloadsScreen(): ReactElement {
         );
     }
 
-    async function offer(text: string): Promise<string | boolean> {
-        const url = typedAddress(text);
-        if (url === null || !isWebUrl(url)) {
-            return t('common.notAnAddress');
-        }
+    async function offer(url: string): Promise<boolean> {
         runtime.downloadOffers.offerAddress(url, isIncognito);
         return true;
     }
@@ -94,10 +89,9 @@ export function DownloadsScreen(): ReactElement {
             />
             {detailed && <DownloadSheet download={detailed} onClose={close} />}
             {dialog?.kind === 'add' && (
-                <TextDialog
+                <AddressDialog
                     title={t('downloads.add')}
                     label={t('downloads.address')}
-                    content="address"
                     confirmLabel={t('downloads.next')}
                     onSubmit={offer}
                     onClose={close}

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ChoiceSheet, EmptyCard, IconButton, LongList, Row, Rows, Screen, TextDialog } from '../../components';
-import { typedAddress } from '../../core/address/input';
+import { Button, ChoiceSheet, EmptyCard, IconButton, LongList, Row, Rows, Screen } from '../../components';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import { useAppDispatch, useAppSelector, useAttempt } from '../../hooks/useStore';
 import {
@@ -12,6 +11,7 @@ import {
     reviewFromFile,
     reviewFromUrl,
 } from '../../store/userscripts/thunks';
+import { AddressDialog } from '../address/AddressDialog';
 import { ScriptRow } from './ScriptRow';
 
 /** The installed scripts, and the ways to add one. */
@@ -25,11 +25,6 @@ export function UserscriptsScreen(): ReactElement {
     const [dialog, setDialog] = useState<'add' | 'address' | null>(null);
     const close = (): void => setDialog(null);
     const add = { label: t('userscripts.add'), onPress: () => setDialog('add') };
-
-    async function fetchForReview(text: string): Promise<string | boolean> {
-        const url = typedAddress(text);
-        return url === null ? t('common.notAnAddress') : dispatch(orRefusal(reviewFromUrl(url)));
-    }
 
     const actions = scripts.length > 0 && (
         <>
@@ -86,12 +81,11 @@ export function UserscriptsScreen(): ReactElement {
                 />
             )}
             {dialog === 'address' && (
-                <TextDialog
+                <AddressDialog
                     title={t('userscripts.fromUrl')}
                     label={t('userscripts.address')}
-                    content="address"
                     confirmLabel={t('userscripts.next')}
-                    onSubmit={fetchForReview}
+                    onSubmit={url => dispatch(orRefusal(reviewFromUrl(url)))}
                     onClose={close}
                 />
             )}

@@ -1,13 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyCard, IconButton, LongList, Row, RowButton, Screen, TextDialog } from '../../../components';
+import { EmptyCard, IconButton, LongList, Row, RowButton, Screen } from '../../../components';
 import { displayOrigin } from '../../../core/address/display';
-import { typedAddress } from '../../../core/address/input';
-import { isWebUrl } from '../../../core/address/url';
 import { useEnvironment } from '../../../hooks/useEnvironment';
 import { useAppSelector, useAttempt } from '../../../hooks/useStore';
 import { selectAllowedSites } from '../../../store/blocker/selectors';
 import { allowSite } from '../../../store/blocker/thunks';
+import { AddressDialog } from '../../address/AddressDialog';
 
 /** The sites on which nothing is blocked. */
 export function AllowedSitesScreen(): ReactElement {
@@ -16,11 +15,6 @@ export function AllowedSitesScreen(): ReactElement {
     const attempt = useAttempt();
     const origins = useAppSelector(selectAllowedSites);
     const [isAdding, setAdding] = useState(false);
-
-    async function add(text: string): Promise<string | boolean> {
-        const url = typedAddress(text);
-        return url !== null && isWebUrl(url) ? attempt(allowSite(url)) : t('common.notAnAddress');
-    }
 
     function renderRow(origin: string): ReactElement {
         const site = displayOrigin(origin);
@@ -49,12 +43,11 @@ export function AllowedSitesScreen(): ReactElement {
                 <LongList items={origins} keyExtractor={origin => origin} renderRow={renderRow} />
             )}
             {isAdding && (
-                <TextDialog
+                <AddressDialog
                     title={t('blocker.allowed.add')}
                     label={t('blocker.allowed.address')}
-                    content="address"
                     confirmLabel={t('common.add')}
-                    onSubmit={add}
+                    onSubmit={url => attempt(allowSite(url))}
                     onClose={() => setAdding(false)}
                 />
             )}
