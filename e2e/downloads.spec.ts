@@ -98,7 +98,7 @@ test('a download outlasts a low battery, a pause and a killed app, and ends in t
     await phone.fill('File name', '../tides.zip');
     await phone.tap('Lower: Connections', 'Download');
     await expect(notification).toHaveText(/tides\.zip: [\d.]+ [kM]B of 6 MB/);
-    expect(server.gets()).toHaveLength(2);
+    await expect.poll(server.gets).toHaveLength(2);
 
     await phone.panel.getByLabel('Battery', { exact: true }).fill('15');
     await expect(phone.text('Low battery')).toBeVisible();
